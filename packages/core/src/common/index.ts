@@ -1,0 +1,5 @@
+export * from './core-error';
+export * from './limits';
+export * from './names';
+export * from './numbers';
+export * from './random';

@@ -1,0 +1,39 @@
+/** Inclusive bounds. */
+export interface NumberRange {
+  readonly min: number;
+  readonly max: number;
+}
+
+export function clampToRange(value: number, range: NumberRange): number {
+  'worklet';
+  return Math.min(range.max, Math.max(range.min, value));
+}
+
+export function isInRange(value: number, range: NumberRange): boolean {
+  'worklet';
+  return value >= range.min && value <= range.max;
+}
+
+/** Returns `value` modulo `modulus`, in [0, modulus) for a negative `value` too. */
+export function getPositiveModulo(value: number, modulus: number): number {
+  'worklet';
+  const remainder = value % modulus;
+  return remainder < 0 ? (remainder + modulus) % modulus : Math.abs(remainder);
+}
+
+export function getGreatestCommonDivisor(first: number, second: number): number {
+  return second === 0 ? first : getGreatestCommonDivisor(second, first % second);
+}
+
+/** Returns `[0, 1, …, length - 1]`. */
+export function listIndices(length: number): number[] {
+  return Array.from({ length }, (_, index) => index);
+}
+
+const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
+
+/** Parses a number with a decimal point or a decimal comma. Returns `null` for any other text. */
+export function parseDecimal(text: string): number | null {
+  const trimmedText = text.trim();
+  return DECIMAL_PATTERN.test(trimmedText) ? Number(trimmedText.replace(',', '.')) : null;
+}

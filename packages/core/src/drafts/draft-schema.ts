@@ -1,0 +1,17 @@
+import * as z from 'zod';
+
+import { createRatioDegree, createScalePitches, ROOT_DEGREE } from '../scales/degrees';
+import { scalePitchesSchema } from '../scales/scale-schema';
+
+export const draftSchema = scalePitchesSchema.safeExtend({
+  /** The scale that the draft was loaded from, or `null` for a new scale. */
+  sourceScaleId: z.string().min(1).nullable(),
+});
+
+/** The scale being built in Galaxy. */
+export type Draft = z.infer<typeof draftSchema>;
+
+export const EMPTY_DRAFT: Draft = {
+  ...createScalePitches([ROOT_DEGREE], createRatioDegree(2, 1)),
+  sourceScaleId: null,
+};

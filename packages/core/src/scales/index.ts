@@ -1,0 +1,4 @@
+export * from './built-in-scales';
+export * from './degrees';
+export * from './scale-schema';
+export * from './user-scale';

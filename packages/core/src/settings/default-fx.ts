@@ -1,0 +1,12 @@
+import { FX_RANGES } from './settings-constants';
+import type { FxState } from './settings-schema';
+
+/** Filter open, a little reverb, no delay. */
+export const DEFAULT_FX: FxState = {
+  cutoffHz: FX_RANGES.cutoffHz.max,
+  resonance: 0,
+  reverbSize: 0.4,
+  reverbMix: 0.18,
+  delayMs: 300,
+  delayFeedback: 0,
+};

@@ -1,0 +1,3 @@
+export * from './scale-operations';
+export * from './settings-operations';
+export * from './studio-data';
