@@ -1,3 +1,4 @@
+const SCRIPT_PATTERN = '\\.[jt]sx?$';
 const SEED_SETUP_FILE = require.resolve('./dev/jest/seed-property-tests.js');
 
 function createNodeProject(packageName) {
@@ -19,7 +20,38 @@ function createNodeProject(packageName) {
   };
 }
 
+function createNativeProject(platform) {
+  const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [, babelOptions] = preset.transform[SCRIPT_PATTERN];
+  const configFile = require.resolve('./packages/mobile/babel.config.js');
+  return {
+    ...preset,
+    roots: ['<rootDir>/packages/mobile'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    testEnvironment: require.resolve('./dev/jest/native-environment.js'),
+    transform: {
+      ...preset.transform,
+      [SCRIPT_PATTERN]: ['babel-jest', { ...babelOptions, configFile }],
+    },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('|@expo|', '|@expo|@shopify|'),
+    ),
+    setupFiles: [
+      ...preset.setupFiles,
+      SEED_SETUP_FILE,
+      'react-native-gesture-handler/jestSetup.js',
+      '@shopify/react-native-skia/jestSetup.js',
+      require.resolve('./dev/jest/mock-native-layout.js'),
+    ],
+  };
+}
+
 module.exports = {
   testTimeout: 60_000,
-  projects: [createNodeProject('core'), createNodeProject('synth')],
+  projects: [
+    createNodeProject('core'),
+    createNodeProject('synth'),
+    createNativeProject('ios'),
+    createNativeProject('android'),
+  ],
 };

@@ -1,1 +1,3 @@
-export {};
+export * from './key-value-storage';
+export * from './load-studio-data';
+export * from './storage-entries';

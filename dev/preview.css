@@ -1,0 +1,15 @@
+body {
+  background: #1c1c20;
+  color-scheme: dark;
+  user-select: none;
+}
+
+/* A phone has overlay scroll indicators and no focus outline on text fields. */
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  outline: none;
+}

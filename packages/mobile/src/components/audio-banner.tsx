@@ -1,0 +1,3 @@
+export function AudioBanner(): null {
+  return null;
+}

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+export function Card({ className = '', ...viewProps }: ViewProps): ReactElement {
+  return (
+    <View
+      className={`rounded-card border border-divider bg-panelBackground ${className}`}
+      {...viewProps}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import type { NumberRange } from '@kleisma/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useHelpProps } from '../hooks/use-help-props';
+import { AppText } from './app-text';
+import { IconButton } from './icon-button';
+
+interface StepperProps {
+  /** Names the value in the accessible labels: "Increase {label}". */
+  label: string;
+  value: number;
+  range: NumberRange;
+  /** Defaults to `value`. */
+  valueText?: string;
+  helpText?: string;
+  onChange: (value: number) => void;
+}
+
+export function Stepper({
+  label,
+  value,
+  range,
+  valueText = String(value),
+  helpText,
+  onChange,
+}: StepperProps): ReactElement {
+  const { t } = useTranslation();
+  const helpProps = useHelpProps(helpText);
+  return (
+    <View
+      role="group"
+      aria-label={label}
+      className="flex-row items-center rounded-full bg-controlBackground"
+    >
+      <IconButton
+        icon="minus"
+        label={t('actions.decrease', { label })}
+        disabled={value <= range.min}
+        onPress={() => onChange(value - 1)}
+        {...helpProps}
+      />
+      <AppText aria-live="polite" isTabular weight="medium" className="min-w-[20px] text-center">
+        {valueText}
+      </AppText>
+      <IconButton
+        icon="plus"
+        label={t('actions.increase', { label })}
+        disabled={value >= range.max}
+        onPress={() => onChange(value + 1)}
+        {...helpProps}
+      />
+    </View>
+  );
+}

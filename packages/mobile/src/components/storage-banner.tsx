@@ -1,0 +1,3 @@
+export function StorageBanner(): null {
+  return null;
+}

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps } from 'react-native';
+
+/** A Pressable with the app's pressed and disabled appearance. Its default role is `button`. */
+export function Touchable({
+  className = '',
+  disabled,
+  ...pressableProps
+}: PressableProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      className={`active:opacity-60 ${disabled ? 'opacity-40' : 'opacity-100'} ${className}`}
+      {...pressableProps}
+    />
+  );
+}

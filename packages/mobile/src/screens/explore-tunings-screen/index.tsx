@@ -1,0 +1,3 @@
+export function ExploreTuningsScreen(): null {
+  return null;
+}

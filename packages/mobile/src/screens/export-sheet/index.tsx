@@ -1,0 +1,3 @@
+export function ExportSheet(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function GalaxyLegendSheet(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function GalaxyScreen(): null {
+  return null;
+}

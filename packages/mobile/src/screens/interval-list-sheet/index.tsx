@@ -1,0 +1,3 @@
+export function IntervalListSheet(): null {
+  return null;
+}

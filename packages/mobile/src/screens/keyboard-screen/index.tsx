@@ -1,0 +1,3 @@
+export function KeyboardScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LaunchpadScreen(): null {
+  return null;
+}

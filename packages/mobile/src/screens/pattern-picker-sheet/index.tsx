@@ -1,0 +1,3 @@
+export function PatternPickerSheet(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RootFrequencySheet(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SaveScaleSheet(): null {
+  return null;
+}

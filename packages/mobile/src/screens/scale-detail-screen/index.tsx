@@ -1,0 +1,5 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+
+export function ScaleDetailScreen(_props: StaticScreenProps<{ scaleId: string }>): null {
+  return null;
+}

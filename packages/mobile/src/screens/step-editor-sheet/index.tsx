@@ -1,0 +1,3 @@
+export function StepEditorSheet(): null {
+  return null;
+}

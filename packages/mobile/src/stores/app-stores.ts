@@ -1,0 +1,25 @@
+import type { StudioData } from '@kleisma/core';
+import { createStore, type StoreApi } from 'zustand';
+
+import type { AppServices } from '../services/app-services';
+import { createDialogStore, type DialogState } from './dialog-store';
+import { createPlaybackStore, type PlaybackState } from './playback-store';
+import { createToastStore, type ToastState } from './toast-store';
+
+export interface AppStores {
+  /** The stored data. It is changed only through core's pure operations. */
+  studioStore: StoreApi<StudioData>;
+  playbackStore: StoreApi<PlaybackState>;
+  toastStore: StoreApi<ToastState>;
+  dialogStore: StoreApi<DialogState>;
+}
+
+export function createAppStores(services: AppServices, studioData: StudioData): AppStores {
+  const studioStore = createStore(() => studioData);
+  return {
+    studioStore,
+    playbackStore: createPlaybackStore(services.audioEngine),
+    toastStore: createToastStore(),
+    dialogStore: createDialogStore(),
+  };
+}

@@ -1,0 +1,41 @@
+import type { AudioEngine } from '@kleisma/core';
+import { createStore, type StoreApi } from 'zustand';
+
+export interface PlaybackState {
+  isSequencePlaying: boolean;
+  isDroneOn: boolean;
+  /** Set by the keyboard while Hold sustains at least one key. */
+  hasLatchedNotes: boolean;
+  /** The id of the scale preview that is playing. */
+  previewId: string | null;
+  /** Incremented whenever everything is silenced, so that owners of live notes can reset. */
+  stopCount: number;
+  startSequence: () => void;
+  stopAll: () => void;
+}
+
+/** Returns whether something sounds without a finger on the screen. */
+export function isSoundingUnattended(state: PlaybackState): boolean {
+  return (
+    state.isSequencePlaying || state.isDroneOn || state.hasLatchedNotes || state.previewId !== null
+  );
+}
+
+const SILENT_STATE = {
+  isSequencePlaying: false,
+  isDroneOn: false,
+  hasLatchedNotes: false,
+  previewId: null,
+};
+
+export function createPlaybackStore(audioEngine: AudioEngine): StoreApi<PlaybackState> {
+  return createStore<PlaybackState>((set) => ({
+    ...SILENT_STATE,
+    stopCount: 0,
+    startSequence: () => set({ isSequencePlaying: true }),
+    stopAll: () => {
+      set((state) => ({ ...SILENT_STATE, stopCount: state.stopCount + 1 }));
+      audioEngine.stopAll();
+    },
+  }));
+}

@@ -1,0 +1,39 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { App } from '../src/app';
+import { createTestServices } from './test-services';
+
+const SAFE_AREA_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
+
+/** Jest has no layout engine: this reports one size to every view that measures itself. */
+export async function emitLayoutEvents() {
+  const event = {
+    nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 440 } },
+    persist: () => {},
+  };
+  const views = screen.UNSAFE_root.findAll((node) => node.type === 'View' && node.props.onLayout);
+  await act(async () => views.forEach((view) => view.props.onLayout(event)));
+}
+
+/** Renders the whole app with fake timers, and waits until it has loaded. */
+export async function renderApp(services = createTestServices()) {
+  jest.useFakeTimers();
+  render(
+    <SafeAreaProvider initialMetrics={SAFE_AREA_METRICS}>
+      <App services={services} />
+    </SafeAreaProvider>,
+  );
+  await screen.findByRole('tab', { name: 'Galaxy' });
+  await emitLayoutEvents();
+  return services;
+}
+
+export async function pressControl(role, name) {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+  await emitLayoutEvents();
+}

@@ -1,0 +1,20 @@
+import { listStorageEntries } from '@kleisma/core';
+import { buildStudioData, type StudioFields } from '@kleisma/core/test-support/builders';
+
+import { FakeAudioEngine } from '../../../dev/FakeAudioEngine';
+import { MemoryStorage } from '../../../dev/memory-storage';
+
+/** Creates stand-in services. Without `storedData`, storage is empty, as on a fresh install. */
+export function createTestServices(storedData?: StudioFields) {
+  let idCount = 0;
+  return {
+    audioEngine: new FakeAudioEngine(),
+    silentModeMonitor: { subscribe: jest.fn(() => jest.fn()) },
+    acquireWakeLock: jest.fn(() => jest.fn()),
+    storage: new MemoryStorage(storedData ? listStorageEntries(buildStudioData(storedData)) : []),
+    shareFile: jest.fn().mockResolvedValue(undefined),
+    pickFiles: jest.fn().mockResolvedValue([]),
+    triggerHaptic: jest.fn(),
+    createId: () => `id-${(idCount += 1)}`,
+  };
+}
