@@ -1,1 +1,3 @@
-export {};
+export * from './equal-division';
+export * from './equal-division-query';
+export * from './periods';
