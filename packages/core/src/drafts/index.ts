@@ -1,1 +1,3 @@
+export * from './draft-operations';
 export * from './draft-schema';
+export * from './scale-edit';
