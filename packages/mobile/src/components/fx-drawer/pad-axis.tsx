@@ -1,0 +1,56 @@
+import {
+  convertFractionToFxValue,
+  convertFxValueToFraction,
+  type FxPadId,
+  type FxParameter,
+} from '@kleisma/core';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getAdjustableProps } from '../accessibility-props';
+import { AppText } from '../app-text';
+import { Icon, type IconName } from '../icon';
+import { formatFxValue } from './format-fx-value';
+import { useFxValue, useUpdateFx } from './use-fx';
+
+const PERCENT_RANGE = { min: 0, max: 100 };
+const ADJUSTMENT_FRACTION = 0.05;
+
+interface PadAxisProps {
+  padId: FxPadId;
+  parameter: FxParameter;
+  icon: IconName;
+}
+
+/** The name of one axis of a pad, which a screen reader adjusts as a slider. */
+export const PadAxis = memo(function PadAxis({
+  padId,
+  parameter,
+  icon,
+}: PadAxisProps): ReactElement {
+  const { t } = useTranslation('fx');
+  const updateFx = useUpdateFx();
+  const value = useFxValue(parameter);
+  const fraction = convertFxValueToFraction(parameter, value);
+  const parameterName = t(`parameters.${parameter}`);
+  const adjustableProps = getAdjustableProps({
+    label: t('axisLabel', { padName: t(`pads.${padId}`), parameterName }),
+    value: Math.round(fraction * PERCENT_RANGE.max),
+    range: PERCENT_RANGE,
+    valueText: formatFxValue(parameter, value),
+    onAdjust: (direction) => {
+      const nextFraction = fraction + direction * ADJUSTMENT_FRACTION;
+      updateFx({ [parameter]: convertFractionToFxValue(parameter, nextFraction) });
+    },
+  });
+
+  return (
+    <View className="flex-row items-center gap-0.5" {...adjustableProps}>
+      <AppText size="caption" color="detailText">
+        {parameterName}
+      </AppText>
+      <Icon name={icon} size={11} color="detailText" />
+    </View>
+  );
+});
