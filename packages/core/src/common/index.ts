@@ -3,3 +3,4 @@ export * from './limits';
 export * from './names';
 export * from './numbers';
 export * from './random';
+export * from './record-order';

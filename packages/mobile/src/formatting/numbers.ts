@@ -21,3 +21,8 @@ export function formatSignedNumber(value: number, fractionDigitCount: number = 0
 export function formatRatio(degree: Degree): string | null {
   return hasRatio(degree) ? `${degree.ratioNum}/${degree.ratioDen}` : null;
 }
+
+/** Returns the degree's ratio, or its cents if it has none: `5/4` or `350.0¢`. */
+export function formatPitch(degree: Degree): string {
+  return formatRatio(degree) ?? `${formatCents(degree.cents)}¢`;
+}

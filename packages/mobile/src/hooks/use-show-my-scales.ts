@@ -8,7 +8,11 @@ export function useShowMyScales(): (scaleId: string) => void {
       'Tabs',
       {
         screen: 'Library',
-        params: { screen: 'ScaleList', params: { savedScaleId: scaleId }, pop: true },
+        params: {
+          screen: 'ScaleList',
+          params: { savedScaleId: scaleId, savedAtMs: Date.now() },
+          pop: true,
+        },
       },
       { pop: true },
     );

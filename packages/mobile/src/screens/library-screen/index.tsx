@@ -1,7 +1,13 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 
-export function LibraryScreen(
-  _props: StaticScreenProps<{ savedScaleId: string } | undefined>,
-): null {
-  return null;
+import { ScaleBrowser } from './scale-browser';
+
+/** `savedAtMs` differs on each save, so that saving one scale twice resets the view twice. */
+type LibraryScreenProps = StaticScreenProps<
+  { savedScaleId: string; savedAtMs: number } | undefined
+>;
+
+export function LibraryScreen({ route: { params } }: LibraryScreenProps): ReactElement {
+  return <ScaleBrowser key={params?.savedAtMs} savedScaleId={params?.savedScaleId} />;
 }

@@ -1,0 +1,64 @@
+import type { Scale } from '@kleisma/core';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+
+import { ScaleRow } from '../../components/scale-row';
+import { useLibraryNavigation } from '../../navigation/use-library-navigation';
+
+/** Without this, FlashList would scroll past a row that is added at the top. */
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+interface ScaleListProps {
+  scales: readonly Scale[];
+  /** The list scrolls to the top whenever this changes. */
+  filterKey: string;
+  /** The scale that is in view when the list mounts. */
+  initialScaleId?: string;
+  header: ReactElement | null;
+}
+
+export function ScaleList({
+  scales,
+  filterKey,
+  initialScaleId,
+  header,
+}: ScaleListProps): ReactElement {
+  const navigation = useLibraryNavigation();
+  const listRef = useRef<FlashListRef<Scale>>(null);
+  const shownFilterKey = useRef(filterKey);
+  useScrollToTop(listRef);
+
+  useEffect(() => {
+    if (shownFilterKey.current !== filterKey) listRef.current?.scrollToTop();
+    shownFilterKey.current = filterKey;
+  }, [filterKey]);
+
+  const openScale = useCallback(
+    (scale: Scale) => {
+      Keyboard.dismiss();
+      navigation.navigate('ScaleDetail', { scaleId: scale.id });
+    },
+    [navigation],
+  );
+  const renderRow = useCallback(
+    ({ item }: { item: Scale }) => <ScaleRow scale={item} onOpen={openScale} />,
+    [openScale],
+  );
+  const [initialIndex] = useState(() => scales.findIndex((scale) => scale.id === initialScaleId));
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={scales}
+      renderItem={renderRow}
+      keyExtractor={(scale) => scale.id}
+      ListHeaderComponent={header}
+      initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
+    />
+  );
+}
