@@ -1,0 +1,69 @@
+import { getPositiveModulo, listIndices } from '../common/numbers';
+import { MAX_LAUNCH_COLUMN_COUNT } from './pattern-constants';
+import type { Pattern } from './pattern-schema';
+
+type CellPredicate = (degreeIndex: number, columnIndex: number) => boolean;
+
+const COLUMN_INDICES = listIndices(MAX_LAUNCH_COLUMN_COUNT);
+
+export function isGridCellOn(pattern: Pattern, degreeIndex: number, columnIndex: number): boolean {
+  return pattern.launchGrid[degreeIndex]?.[columnIndex] ?? false;
+}
+
+/** Builds `rowCount` rows and drops the empty rows at the end, so equal grids compare equal. */
+export function createLaunchGrid(rowCount: number, isCellOn: CellPredicate): boolean[][] {
+  const rows = listIndices(rowCount).map((degreeIndex) =>
+    COLUMN_INDICES.map((columnIndex) => isCellOn(degreeIndex, columnIndex)),
+  );
+  const lastUsedRowIndex = rows.map((row) => row.includes(true)).lastIndexOf(true);
+  return rows.slice(0, lastUsedRowIndex + 1);
+}
+
+export function setGridCell(
+  pattern: Pattern,
+  degreeIndex: number,
+  columnIndex: number,
+  isOn: boolean,
+): Pattern {
+  const rowCount = Math.max(pattern.launchGrid.length, degreeIndex + 1);
+  const launchGrid = createLaunchGrid(rowCount, (degree, column) =>
+    degree === degreeIndex && column === columnIndex ? isOn : isGridCellOn(pattern, degree, column),
+  );
+  return { ...pattern, launchGrid };
+}
+
+/** Sets the cells shown for a scale of `degreeCount` degrees. Hidden cells keep their data. */
+export function replaceShownCells(
+  pattern: Pattern,
+  degreeCount: number,
+  isCellOn: CellPredicate,
+): Pattern {
+  const rowCount = Math.max(pattern.launchGrid.length, degreeCount);
+  const launchGrid = createLaunchGrid(rowCount, (degree, column) => {
+    const isShown = degree < degreeCount && column < pattern.launchColumns;
+    return isShown ? isCellOn(degree, column) : isGridCellOn(pattern, degree, column);
+  });
+  return { ...pattern, launchGrid };
+}
+
+export function clearGrid(pattern: Pattern, degreeCount: number): Pattern {
+  return replaceShownCells(pattern, degreeCount, () => false);
+}
+
+/** Rotates the shown columns. A positive `columnOffset` moves them later. */
+export function shiftGrid(pattern: Pattern, columnOffset: number, degreeCount: number): Pattern {
+  return replaceShownCells(pattern, degreeCount, (degree, column) =>
+    isGridCellOn(pattern, degree, getPositiveModulo(column - columnOffset, pattern.launchColumns)),
+  );
+}
+
+/** Rotates the shown rows. The grid spans one period, so the top row wraps to the root. */
+export function transposeGrid(
+  pattern: Pattern,
+  degreeOffset: number,
+  degreeCount: number,
+): Pattern {
+  return replaceShownCells(pattern, degreeCount, (degree, column) =>
+    isGridCellOn(pattern, getPositiveModulo(degree - degreeOffset, degreeCount), column),
+  );
+}
