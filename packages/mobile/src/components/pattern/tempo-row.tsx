@@ -1,0 +1,23 @@
+import { TEMPO_BPM_RANGE } from '@kleisma/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSetting, useUpdateSettings } from '../../hooks/use-studio';
+import { SliderRow } from '../slider-row';
+
+export function TempoRow({ className }: { className?: string }): ReactElement {
+  const { t } = useTranslation('patterns');
+  const updateSettings = useUpdateSettings();
+  const tempoBpm = useSetting('tempo');
+  return (
+    <SliderRow
+      label={t('tempo.label')}
+      unit={t('tempo.unit')}
+      helpText={t('tempo.help')}
+      value={tempoBpm}
+      range={TEMPO_BPM_RANGE}
+      onChange={(tempo) => updateSettings({ tempo })}
+      className={className}
+    />
+  );
+}

@@ -1,0 +1,8 @@
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+const MIN_REGULAR_WIDTH = 375;
+
+/** Returns whether rows of controls need their compact arrangement. */
+export function useIsNarrowScreen(): boolean {
+  return useSafeAreaFrame().width < MIN_REGULAR_WIDTH;
+}

@@ -1,0 +1,48 @@
+import {
+  compileSequence,
+  createPitchContext,
+  getActivePattern,
+  getActiveScale,
+  type Sequence,
+  type StudioData,
+} from '@kleisma/core';
+import { useEffect } from 'react';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+
+import { useServices, useStores } from './app-context';
+
+/** The playhead's position while the transport is stopped. */
+export const STOPPED_POSITION = -1;
+
+function compileActiveSequence(data: StudioData): Sequence {
+  const context = createPitchContext(getActiveScale(data), data.settings);
+  return compileSequence(getActivePattern(data), context, data.settings.tempo);
+}
+
+/**
+ * Returns the step or column that is sounding, as a shared value, so that it moves without a
+ * render. `getPosition` maps the transport's step counter onto one layer.
+ */
+export function usePlayhead(
+  getPosition: (sequence: Sequence, stepIndex: number) => number,
+): SharedValue<number> {
+  const { audioEngine } = useServices();
+  const { studioStore, playbackStore } = useStores();
+  const playhead = useSharedValue(STOPPED_POSITION);
+
+  useEffect(() => {
+    return audioEngine.subscribe((event) => {
+      // A step event can still be in transit when the transport stops.
+      if (event.type !== 'step' || !playbackStore.getState().isSequencePlaying) return;
+      playhead.set(getPosition(compileActiveSequence(studioStore.getState()), event.stepIndex));
+    });
+  }, [audioEngine, getPosition, playbackStore, playhead, studioStore]);
+
+  useEffect(() => {
+    return playbackStore.subscribe((state) => {
+      if (!state.isSequencePlaying) playhead.set(STOPPED_POSITION);
+    });
+  }, [playbackStore, playhead]);
+
+  return playhead;
+}

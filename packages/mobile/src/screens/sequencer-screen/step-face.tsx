@@ -1,0 +1,62 @@
+import { VELOCITY_RANGE, type Step } from '@kleisma/core';
+import type { ReactElement } from 'react';
+import { View, type ViewStyle } from 'react-native';
+
+import { AppText } from '../../components/app-text';
+import { formatSignedNumber } from '../../formatting/numbers';
+import type { ColorName } from '../../theme/tokens';
+
+export interface StepAppearance {
+  surfaceStyle: ViewStyle;
+  numberColor: ColorName;
+  degreeColor: string;
+  velocityColor: string;
+}
+
+interface StepFaceProps {
+  stepNumber: number;
+  step: Step;
+  appearance: StepAppearance;
+}
+
+/** Shows the step's number and, while it is on, its degree, octave and velocity. */
+export function StepFace({ stepNumber, step, appearance }: StepFaceProps): ReactElement {
+  const degreeStyle = { color: appearance.degreeColor };
+  return (
+    <View
+      className="flex-1 justify-between rounded-cell border border-transparent pb-1.5 pt-0.5"
+      style={appearance.surfaceStyle}
+    >
+      <AppText size="caption" color={appearance.numberColor} className="pl-1">
+        {stepNumber}
+      </AppText>
+      {step.on && (
+        <>
+          <View className="flex-row justify-center">
+            <AppText
+              size={step.degree < 10 ? 'heading' : 'body'}
+              weight="semibold"
+              style={degreeStyle}
+            >
+              {step.degree}
+            </AppText>
+            {step.octave !== 0 && (
+              <AppText size="caption" weight="medium" style={degreeStyle}>
+                {formatSignedNumber(step.octave)}
+              </AppText>
+            )}
+          </View>
+          <View className="px-1">
+            <View
+              className="h-[3px] min-w-[3px] rounded-full"
+              style={{
+                width: `${(100 * step.velocity) / VELOCITY_RANGE.max}%`,
+                backgroundColor: appearance.velocityColor,
+              }}
+            />
+          </View>
+        </>
+      )}
+    </View>
+  );
+}
