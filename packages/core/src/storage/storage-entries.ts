@@ -1,17 +1,21 @@
 import type { StudioData } from '../studio/studio-data';
+import { listRecordChanges, type SavedRecords } from './record-changes';
+import { createStorageKey, type SingletonKeys } from './storage-keys';
 
-export const SETTINGS_KEY = 'kleisma:v1:settings';
-export const DRAFT_KEY = 'kleisma:v1:draft';
-export const SCALE_KEY_PREFIX = 'kleisma:v1:scale:';
-export const PATTERN_KEY_PREFIX = 'kleisma:v1:pattern:';
+const NO_SAVED_RECORDS: SavedRecords = {
+  userScales: new Map(),
+  patterns: new Map(),
+  settings: null,
+  draft: null,
+};
 
-/** Returns the key and JSON value of every record of `data`. */
+const FIRST_SINGLETON_KEYS: SingletonKeys = {
+  settings: createStorageKey('settings', 1),
+  draft: createStorageKey('draft', 1),
+};
+
+/** Returns the keys and JSON values that saving `data` to empty storage writes. */
 export function listStorageEntries(data: StudioData): [string, string][] {
-  const records = new Map<string, unknown>([
-    [SETTINGS_KEY, data.settings],
-    [DRAFT_KEY, data.draft],
-  ]);
-  data.userScales.forEach((scale, id) => records.set(SCALE_KEY_PREFIX + id, scale));
-  data.patterns.forEach((pattern, id) => records.set(PATTERN_KEY_PREFIX + id, pattern));
-  return Array.from(records, ([key, record]) => [key, JSON.stringify(record)]);
+  const changes = listRecordChanges(NO_SAVED_RECORDS, data, FIRST_SINGLETON_KEYS);
+  return changes.map(([key, record]) => [key, JSON.stringify(record)]);
 }

@@ -1,3 +1,43 @@
-export function StorageBanner(): null {
-  return null;
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useStores } from '../hooks/app-context';
+import { useToast } from '../hooks/use-toast';
+import { useUnreadableRecords } from '../hooks/use-unreadable-records';
+import { Banner } from './banner';
+
+/** Reports unsaved changes until a write succeeds, and otherwise any unreadable records. */
+export function StorageBanner(): ReactElement | null {
+  const { t } = useTranslation('storage');
+  const { storageStore } = useStores();
+  const showToast = useToast();
+  const hasWriteFailed = useStore(storageStore, (state) => state.hasWriteFailed);
+  const { unreadableCount, showDetails } = useUnreadableRecords();
+  const [dismissedCount, setDismissedCount] = useState(0);
+
+  async function retryWrite(): Promise<void> {
+    const isSaved = await storageStore.getState().saveChanges();
+    if (!isSaved) showToast(t('write.failed'), 'error');
+  }
+
+  if (hasWriteFailed) {
+    return (
+      <Banner
+        icon="alert-circle"
+        iconColor="danger"
+        message={t('write.unsaved')}
+        action={{ label: t('retry'), onPress: retryWrite }}
+      />
+    );
+  }
+  if (unreadableCount === 0 || unreadableCount === dismissedCount) return null;
+  return (
+    <Banner
+      icon="alert-triangle"
+      message={t('unreadable.summary', { count: unreadableCount })}
+      action={{ label: t('unreadable.details'), onPress: showDetails }}
+      onDismiss={() => setDismissedCount(unreadableCount)}
+    />
+  );
 }

@@ -1,11 +1,11 @@
 import { createContext, useContext } from 'react';
 
 import type { AppServices } from '../services/app-services';
-import type { AppStores } from '../stores/app-stores';
+import type { LoadedStores } from '../stores/load-app-stores';
 
 export interface AppContextValue {
   services: AppServices;
-  stores: AppStores;
+  stores: LoadedStores;
 }
 
 export const AppContext = createContext<AppContextValue | null>(null);
@@ -20,6 +20,6 @@ export function useServices(): AppServices {
   return useAppContext().services;
 }
 
-export function useStores(): AppStores {
+export function useStores(): LoadedStores {
   return useAppContext().stores;
 }

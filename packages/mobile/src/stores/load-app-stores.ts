@@ -1,16 +1,32 @@
-import { createPattern, createStudioData, DEFAULT_SCALE_ID, loadStudioData } from '@kleisma/core';
+import {
+  createPattern,
+  createStudioData,
+  createStudioWriter,
+  DEFAULT_SCALE_ID,
+  loadStudioData,
+} from '@kleisma/core';
+import type { StoreApi } from 'zustand';
 
 import { i18n } from '../locales/i18n';
 import type { AppServices } from '../services/app-services';
 import { createAppStores, type AppStores } from './app-stores';
+import { createStorageStore, type StorageState } from './storage-store';
 
-export async function loadAppStores(services: AppServices): Promise<AppStores> {
+export interface LoadedStores extends AppStores {
+  storageStore: StoreApi<StorageState>;
+}
+
+/** Creates the stores from the stored data. It rejects if storage can read nothing at all. */
+export async function loadAppStores(services: AppServices): Promise<LoadedStores> {
   const firstPattern = createPattern({
     id: services.createId(),
     name: i18n.t('firstPatternName'),
     scaleId: DEFAULT_SCALE_ID,
     updatedAt: new Date().toISOString(),
   });
-  const studioData = await loadStudioData(services.storage, createStudioData(firstPattern));
-  return createAppStores(services, studioData);
+  const loadResult = await loadStudioData(services.storage, createStudioData(firstPattern));
+  const stores = createAppStores(services, loadResult.data);
+  const writer = createStudioWriter(services.storage, loadResult);
+  const storageStore = createStorageStore(writer, loadResult.unreadableRecords, stores);
+  return { ...stores, storageStore };
 }
