@@ -1,6 +1,8 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
+const phoneLintRules = require('./scripts/phone-lint-rules');
+
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test-support/**', 'dev/jest/**', 'e2e/**'];
 const MOBILE_SOURCE = './packages/mobile/src';
 
@@ -64,11 +66,11 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ['packages/{core,mobile}/src/**'], ignores: TEST_FILES, rules: phoneLintRules },
   {
     files: ['packages/core/src/**'],
     ignores: TEST_FILES,
     rules: {
-      'no-restricted-globals': ['error', 'window', 'document', 'navigator', 'process', 'Buffer'],
       'no-restricted-imports': [
         'error',
         { patterns: ['react*', 'expo*', '@react-native*', '@shopify/*', 'node:*'] },

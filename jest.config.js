@@ -1,10 +1,10 @@
 const SCRIPT_PATTERN = '\\.[jt]sx?$';
 const SEED_SETUP_FILE = require.resolve('./dev/jest/seed-property-tests.js');
 
-function createNodeProject(packageName) {
+function createNodeProject(displayName, directory) {
   return {
-    displayName: packageName,
-    roots: [`<rootDir>/packages/${packageName}`],
+    displayName,
+    roots: [`<rootDir>/${directory}`],
     setupFiles: [SEED_SETUP_FILE],
     transform: {
       '\\.ts$': [
@@ -49,8 +49,9 @@ function createNativeProject(platform) {
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    createNodeProject('core'),
-    createNodeProject('synth'),
+    createNodeProject('core', 'packages/core'),
+    createNodeProject('synth', 'packages/synth'),
+    createNodeProject('scripts', 'scripts'),
     createNativeProject('ios'),
     createNativeProject('android'),
   ],

@@ -1,20 +1,37 @@
-import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { ScrollView, View, type LayoutRectangle } from 'react-native';
 
+import { useLayoutSize } from '../hooks/use-layout-size';
 import { AppText } from './app-text';
 import type { OptionGroupProps } from './segmented-control';
 import { Touchable } from './touchable';
 
-/** A horizontally scrolling single choice. It spans the screen and includes the side margins. */
+/**
+ * A horizontally scrolling single choice that keeps the selected chip centred. It spans the screen
+ * and includes the side margins.
+ */
 export function ChipRow<Value extends string | number | null>({
   label,
   options,
   value,
   onChange,
 }: OptionGroupProps<Value>): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const chipLayouts = useRef(new Map<Value, LayoutRectangle>());
+  const [rowSize, handleRowLayout] = useLayoutSize();
+
+  const centerSelectedChip = useCallback(() => {
+    const chipLayout = chipLayouts.current.get(value);
+    if (!chipLayout || !rowSize) return;
+    const centeredX = chipLayout.x + (chipLayout.width - rowSize.width) / 2;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, centeredX) });
+  }, [rowSize, value]);
+  useEffect(centerSelectedChip, [centerSelectedChip]);
+
   return (
-    <View role="radiogroup" aria-label={label}>
+    <View role="radiogroup" aria-label={label} onLayout={handleRowLayout}>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -30,6 +47,10 @@ export function ChipRow<Value extends string | number | null>({
               aria-checked={isSelected}
               hitSlop={{ top: 6, bottom: 6 }}
               onPress={() => onChange(option.value)}
+              onLayout={({ nativeEvent }) => {
+                chipLayouts.current.set(option.value, nativeEvent.layout);
+                if (isSelected) centerSelectedChip();
+              }}
               className={`min-h-[32px] min-w-[44px] items-center justify-center rounded-full px-3.5 ${isSelected ? 'bg-accent' : 'bg-controlBackground'}`}
             >
               <AppText

@@ -18,6 +18,8 @@ interface SliderRowProps {
   helpText?: string;
   /** Replaces the visible label; `null` hides it. */
   leading?: ReactNode;
+  /** Replaces the visible value. */
+  trailing?: ReactNode;
   disabled?: boolean;
   className?: string;
   onChange: (value: number) => void;
@@ -34,6 +36,7 @@ export function SliderRow({
   unit,
   helpText,
   leading = <ControlLabel label={label} helpText={helpText} />,
+  trailing,
   disabled = false,
   className = '',
   onChange,
@@ -66,18 +69,20 @@ export function SliderRow({
         onSlidingStart={onSlidingStart}
         onSlidingComplete={onSlidingComplete}
       />
-      <AppText
-        aria-hidden
-        isTabular
-        weight="medium"
-        color={disabled ? 'captionText' : 'bodyText'}
-        className={`text-right ${unit === undefined ? 'min-w-[32px]' : 'min-w-[60px]'}`}
-      >
-        {valueText}
-        <AppText size="detail" color="detailText">
-          {unitSuffix}
+      {trailing ?? (
+        <AppText
+          aria-hidden
+          isTabular
+          weight="medium"
+          color={disabled ? 'captionText' : 'bodyText'}
+          className={`text-right ${unit === undefined ? 'min-w-[32px]' : 'min-w-[60px]'}`}
+        >
+          {valueText}
+          <AppText size="detail" color="detailText">
+            {unitSuffix}
+          </AppText>
         </AppText>
-      </AppText>
+      )}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import {
   BUILT_IN_SCALES,
   createScaleSearchIndex,
   listTraditions,
+  parseEqualDivisionQuery,
   searchScales,
   sortByLatestUpdate,
 } from '@kleisma/core';
@@ -15,6 +16,7 @@ import { EmptyState } from '../../components/empty-state';
 import { SegmentedControl } from '../../components/segmented-control';
 import { useIsKeyboardVisible } from '../../hooks/use-is-keyboard-visible';
 import { useStudio } from '../../hooks/use-studio';
+import { ExploreCard } from './explore-card';
 import { LibraryTitleRow } from './library-title-row';
 import { NoSavedScales } from './no-saved-scales';
 import { ScaleList } from './scale-list';
@@ -51,8 +53,11 @@ export function ScaleBrowser({ savedScaleId }: { savedScaleId?: string }): React
   }
 
   function renderResults(): ReactElement {
-    if (searchIndex.length === 0) return <NoSavedScales />;
-    if (matchingScales.length === 0) {
+    const equalDivision = parseEqualDivisionQuery(query);
+    const isUnfiltered = query === '' && tradition === null;
+    const hasExploreCard = equalDivision !== null || (segment === 'builtIn' && isUnfiltered);
+    if (searchIndex.length === 0 && !hasExploreCard) return <NoSavedScales />;
+    if (matchingScales.length === 0 && !hasExploreCard) {
       return (
         <EmptyState artwork="search" message={t('noResults.message', { query })}>
           <Button size="large" label={t('noResults.action')} onPress={clearFilter} />
@@ -64,7 +69,7 @@ export function ScaleBrowser({ savedScaleId }: { savedScaleId?: string }): React
         scales={matchingScales}
         filterKey={JSON.stringify([segment, query, tradition])}
         initialScaleId={savedScaleId}
-        header={null}
+        header={hasExploreCard ? <ExploreCard equalDivision={equalDivision} /> : null}
       />
     );
   }

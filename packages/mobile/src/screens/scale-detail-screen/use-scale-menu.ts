@@ -5,6 +5,7 @@ import type { Choice } from '../../dialogs/choice-dialog';
 import { useDialogs } from '../../dialogs/use-dialogs';
 import { useLibraryNavigation } from '../../navigation/use-library-navigation';
 import { TAB_ICONS } from '../../theme/tab-icons';
+import { useEditInGalaxy } from '../galaxy-screen/use-edit-in-galaxy';
 import { useScaleActions } from './use-scale-actions';
 
 type MenuAction = 'rename' | 'duplicate' | 'edit' | 'editPitches' | 'export' | 'delete';
@@ -18,6 +19,7 @@ export function useScaleMenu(context: PitchContext): () => Promise<void> {
   const navigation = useLibraryNavigation();
   const { requestChoice } = useDialogs();
   const { renameScale, duplicateScale, deleteScale } = useScaleActions(scale);
+  const editInGalaxy = useEditInGalaxy();
 
   return async () => {
     const choices: Choice<MenuAction>[] = [
@@ -39,6 +41,7 @@ export function useScaleMenu(context: PitchContext): () => Promise<void> {
     });
     if (action === 'rename') await renameScale();
     if (action === 'duplicate') duplicateScale();
+    if (action === 'edit') await editInGalaxy(scale);
     if (action === 'editPitches') navigation.navigate('TypePitches', { scaleId: scale.id });
     if (action === 'delete') await deleteScale();
   };

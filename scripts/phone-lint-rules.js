@@ -1,0 +1,54 @@
+/** ESLint rules for code that works in the preview and in Jest but fails on a phone. */
+
+const RESTRICTED_SYNTAX = [
+  {
+    selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
+    message: 'Pass a stand-in from dev/ instead of branching on the web platform.',
+  },
+  {
+    selector: "JSXAttribute[name.name='style'] > JSXExpressionContainer > :function",
+    message: 'NativeWind drops style functions on the phone. Use an active: class.',
+  },
+  {
+    selector:
+      'JSXOpeningElement:matches([name.object.name="Animated"], [name.name=/^(Canvas|FlashList|GestureHandlerRootView|Slider|Svg|WebView)$/]) > JSXAttribute[name.name=/lassName$/]',
+    message: 'NativeWind converts className on core components only. Use style.',
+  },
+  {
+    selector:
+      "Property[key.name=/^font(Weight|Style)$/], JSXAttribute[name.name=/^font(Weight|Style)$/], JSXAttribute[name.name='className'] Literal[value=/italic/]",
+    message: 'Android replaces a loaded font that is given a weight or style. Use its family.',
+  },
+  {
+    selector: 'MemberExpression[property.name=/^(toSorted|groupBy|fromAsync|throwIfAborted)$/]',
+    message: 'Hermes or React Native may lack this method.',
+  },
+  {
+    selector:
+      "MemberExpression[object.name='Intl'][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]",
+    message: 'Hermes implements only Intl.Collator, Intl.DateTimeFormat and Intl.NumberFormat.',
+  },
+  {
+    selector: "NewExpression[callee.name='TextDecoder'] > Literal[value!='utf-8']",
+    message: "Expo's TextDecoder accepts only UTF-8.",
+  },
+  {
+    selector: 'JSXText[value=/[A-Za-z]{2}/]',
+    message: 'Visible text goes through i18next.',
+  },
+];
+
+const BROWSER_AND_NODE_GLOBALS = [
+  'Buffer',
+  'crypto',
+  'document',
+  'localStorage',
+  'navigator',
+  'process',
+  'window',
+];
+
+module.exports = {
+  'no-restricted-syntax': ['error', ...RESTRICTED_SYNTAX],
+  'no-restricted-globals': ['error', ...BROWSER_AND_NODE_GLOBALS],
+};
