@@ -12,6 +12,7 @@ export * from './launchpad';
 export * from './patterns';
 export * from './scales';
 export * from './scales/generators';
+export * from './scales/typed-pitches';
 export * from './settings';
 export * from './storage';
 export * from './studio';

@@ -1,6 +1,7 @@
 import { createRatioDegree, createScalePitches } from '../degrees';
-import { normalizeDegrees, transposeDegree } from '../normalize-degrees';
-import type { Degree, ScalePitches } from '../scale-schema';
+import { normalizeDegrees } from '../normalize-degrees';
+import { rotateScalePitches } from '../rotate-scale';
+import type { ScalePitches } from '../scale-schema';
 import { OCTAVE_PERIOD } from './periods';
 
 /** Even factors would only repeat these an octave higher. */
@@ -47,16 +48,11 @@ export function hasEqualProducts(productSet: ProductSet): boolean {
   return countProductSetNotes(productSet) < listProducts(productSet).length;
 }
 
-function listDegreesAbove(root: Degree, pitches: readonly Degree[]): Degree[] {
-  const intervals = pitches.map((pitch) => transposeDegree(pitch, root, -1));
-  return normalizeDegrees(intervals, OCTAVE_PERIOD).degrees;
-}
-
 export function createProductSetPitches(productSet: ProductSet): ScalePitches {
-  const products = listProducts(productSet).map((product) => createRatioDegree(product, 1));
-  const firstMode = listDegreesAbove(products[0], products);
-  const degrees = listDegreesAbove(firstMode[productSet.modeIndex], firstMode);
-  return createScalePitches(degrees, OCTAVE_PERIOD);
+  const [smallestProduct, ...otherProducts] = listProducts(productSet);
+  const pitches = otherProducts.map((product) => createRatioDegree(product, smallestProduct));
+  const { degrees } = normalizeDegrees(pitches, OCTAVE_PERIOD);
+  return rotateScalePitches(createScalePitches(degrees, OCTAVE_PERIOD), productSet.modeIndex);
 }
 
 /** Creates the first mode of a set from as many of `candidateFactors` as `kindId` needs. */

@@ -1,0 +1,3 @@
+export * from './pitch-form';
+export * from './pitch-text';
+export * from './read-pitch-form';

@@ -1,0 +1,102 @@
+import fc from 'fast-check';
+
+import { buildScale } from '../../../test-support/builders';
+import {
+  createPitchForm,
+  haveSameFormText,
+  PitchFormError,
+  removePitchLine,
+  setPeriodText,
+  setPitchLineText,
+} from './pitch-form';
+
+const TRIAD_FORM = createPitchForm(buildScale({ pitches: [[5, 4], 700] }));
+
+function listLineTexts(form) {
+  return form.lines.map((line) => line.text);
+}
+
+test('a form lists each degree above the root, then a blank line', () => {
+  expect(listLineTexts(TRIAD_FORM)).toEqual(['5/4', '700.0', '']);
+});
+
+test('typing in the last line adds a blank line after it', () => {
+  const { form } = setPitchLineText(TRIAD_FORM, 2, '7');
+
+  expect(listLineTexts(form)).toEqual(['5/4', '700.0', '7', '']);
+});
+
+test.each([
+  '9/8\n5/4\n3/2',
+  '9/8\r\n\r\n5/4\r\n3/2\r\n',
+  '9/8\r5/4\r3/2',
+  '9/8, 5/4, 3/2',
+  '9/8,5/4,3/2',
+  '9/8; 5/4; 3/2',
+  '9/8\t5/4 3/2',
+])('pasting %j gives one line a pitch', (text) => {
+  const { form } = setPitchLineText(createPitchForm(), 0, text);
+
+  expect(listLineTexts(form)).toEqual(['9/8', '5/4', '3/2', '']);
+});
+
+test('a pasted list keeps its decimal commas', () => {
+  const { form } = setPitchLineText(createPitchForm(), 0, '203,9 386,3 3/2');
+
+  expect(listLineTexts(form)).toEqual(['203,9', '386,3', '3/2', '']);
+});
+
+test('a pitch with a label of several words stays one line', () => {
+  const { form } = setPitchLineText(createPitchForm(), 0, '350 E half flat');
+
+  expect(listLineTexts(form)).toEqual(['350 E half flat', '']);
+});
+
+test('a line break in the middle of the form moves the cursor to a new blank line', () => {
+  const { form, cursorLineId } = setPitchLineText(TRIAD_FORM, 0, '5/4\n');
+
+  expect(form.lines[1]).toMatchObject({ id: cursorLineId, text: '' });
+});
+
+test('a line break before a blank line moves the cursor to that line', () => {
+  const { cursorLineId } = setPitchLineText(TRIAD_FORM, 1, '700.0\n');
+
+  expect(cursorLineId).toBe(TRIAD_FORM.lines[2].id);
+});
+
+test.each([
+  ['200 lines', '3/2\n'.repeat(200)],
+  ['a megabyte', '1'.repeat(1_000_000)],
+])('pasting %s is refused', (_, text) => {
+  expect(() => setPitchLineText(TRIAD_FORM, 2, text)).toThrow(PitchFormError);
+});
+
+test('removing a line keeps the others', () => {
+  expect(listLineTexts(removePitchLine(TRIAD_FORM, 0))).toEqual(['700.0', '']);
+});
+
+test('line ids stay distinct through any edits', () => {
+  const edits = fc.array(fc.tuple(fc.nat(), fc.constantFrom(null, '', '\n', '5/4', '9/8\n3/2\n')));
+
+  fc.assert(
+    fc.property(edits, (editList) => {
+      const { lines } = editList.reduce((form, [anyIndex, text]) => {
+        const lineIndex = anyIndex % form.lines.length;
+        if (text === null) return removePitchLine(form, lineIndex);
+        return setPitchLineText(form, lineIndex, text).form;
+      }, TRIAD_FORM);
+
+      expect(new Set(lines.map((line) => line.id)).size).toBe(lines.length);
+    }),
+  );
+});
+
+test('an added blank line is not a change', () => {
+  const { form } = setPitchLineText(TRIAD_FORM, 0, '5/4\n');
+
+  expect(haveSameFormText(form, TRIAD_FORM)).toBe(true);
+});
+
+test('a retyped period is a change', () => {
+  expect(haveSameFormText(setPeriodText(TRIAD_FORM, '3/1'), TRIAD_FORM)).toBe(false);
+});
