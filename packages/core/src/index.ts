@@ -4,6 +4,7 @@ export * from './drafts';
 export * from './formats/backup';
 export * from './formats/file-names';
 export * from './formats/midi';
+export * from './formats/sequence-export';
 export * from './formats/tuning-files';
 export * from './formats/wav';
 export * from './galaxy';

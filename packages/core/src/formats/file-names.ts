@@ -18,7 +18,7 @@ export function createSafeFileName(
     : trimmedName;
   const safeText = nameWithoutSuffix
     .replace(/[\uFE00-\uFE0F]|\u20E3/g, '')
-    .replace(/[^\p{L}\p{M}\p{N}_().+-]+/gu, ' ')
+    .replace(/[^\p{L}\p{M}\p{N}♭♮♯#'’,&_().+-]+/gu, ' ')
     .replace(/^[ .-]+/, '');
   const baseName = Array.from(safeText)
     .slice(0, MAX_BASE_NAME_LENGTH)

@@ -1,1 +1,2 @@
-export {};
+export * from './wav-export-error';
+export * from './write-wav-file';
