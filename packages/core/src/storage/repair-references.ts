@@ -1,11 +1,12 @@
+import { sortByLatestUpdate } from '../common/record-order';
+import { openPattern } from '../patterns/pattern-operations';
 import type { Pattern } from '../patterns/pattern-schema';
 import { FALLBACK_SCALE_ID } from '../scales/built-in-scales';
 import { findScale, type StudioData } from '../studio/studio-data';
 
-function findLatestPattern(patterns: Iterable<Pattern>): Pattern {
-  return Array.from(patterns).reduce((latest, pattern) =>
-    pattern.updatedAt > latest.updatedAt ? pattern : latest,
-  );
+/** Binds `pattern` to `scaleId`, with the notice that its own scale is missing. */
+export function rebindMissingScale(pattern: Pattern, scaleId: string): Pattern {
+  return { ...pattern, scaleId, rebindNotice: { deletedScaleName: null } };
 }
 
 /**
@@ -22,11 +23,12 @@ export function repairReferences(
   }
 
   let { settings, draft } = data;
+  if (!data.patterns.has(settings.activePatternId)) {
+    const [latestPattern] = sortByLatestUpdate(data.patterns.values());
+    settings = openPattern(data, latestPattern).settings;
+  }
   if (isScaleMissing(settings.activeScaleId)) {
     settings = { ...settings, activeScaleId: FALLBACK_SCALE_ID };
-  }
-  if (!data.patterns.has(settings.activePatternId)) {
-    settings = { ...settings, activePatternId: findLatestPattern(data.patterns.values()).id };
   }
   if (draft.sourceScaleId !== null && isScaleMissing(draft.sourceScaleId)) {
     draft = { ...draft, sourceScaleId: null };
@@ -34,12 +36,9 @@ export function repairReferences(
 
   const patterns = new Map(data.patterns);
   for (const pattern of data.patterns.values()) {
-    if (!isScaleMissing(pattern.scaleId)) continue;
-    patterns.set(pattern.id, {
-      ...pattern,
-      scaleId: settings.activeScaleId,
-      rebindNotice: { deletedScaleName: null },
-    });
+    if (isScaleMissing(pattern.scaleId)) {
+      patterns.set(pattern.id, rebindMissingScale(pattern, settings.activeScaleId));
+    }
   }
   return { ...data, patterns, settings, draft };
 }
