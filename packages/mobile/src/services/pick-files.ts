@@ -1,13 +1,21 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import type { PickedFile } from './app-services';
 
 export async function pickFiles(options: { allowsMultiple: boolean }): Promise<PickedFile[]> {
-  // The picker filters by MIME type only, and tuning files have none.
-  const result = await getDocumentAsync({ type: '*/*', multiple: options.allowsMultiple });
-  return (result.assets ?? []).map((asset) => {
-    const file = new File(asset.uri);
-    return { fileName: asset.name, sizeBytes: file.size, readBytes: () => file.bytes() };
+  const result = await getDocumentAsync({
+    // The picker filters by MIME type only, and tuning files have none.
+    type: '*/*',
+    multiple: options.allowsMultiple,
+    // Android would copy every file on the main thread, whatever its size, and fail the whole pick
+    // for one unreadable file. `File` reads its content URIs directly.
+    copyToCacheDirectory: Platform.OS === 'ios',
   });
+  return (result.assets ?? []).map(({ name, size, uri }) => ({
+    fileName: name,
+    sizeBytes: size ?? new File(uri).size,
+    readBytes: async () => new File(uri).bytes(),
+  }));
 }

@@ -1,3 +1,19 @@
-export function ExportSheet(): null {
-  return null;
+import { compileSequence, getActivePattern, getExportLength } from '@kleisma/core';
+import { useMemo, type ReactElement } from 'react';
+
+import { useActivePitchContext } from '../../hooks/use-pitch-context';
+import { useSetting, useStudio } from '../../hooks/use-studio';
+import { EmptyExportSheet } from './empty-export-sheet';
+import { ExportForm } from './export-form';
+
+export function ExportSheet(): ReactElement {
+  const pattern = useStudio(getActivePattern);
+  const context = useActivePitchContext();
+  const tempoBpm = useSetting('tempo');
+  const sequence = useMemo(
+    () => compileSequence(pattern, context, tempoBpm),
+    [pattern, context, tempoBpm],
+  );
+  const isSilent = getExportLength(sequence, 1).stepCount === 0;
+  return isSilent ? <EmptyExportSheet /> : <ExportForm pattern={pattern} sequence={sequence} />;
 }
