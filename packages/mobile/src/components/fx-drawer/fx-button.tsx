@@ -5,13 +5,23 @@ import { useHelpProps } from '../../hooks/use-help-props';
 import { Button } from '../button';
 
 interface FxButtonProps {
+  isOpen?: boolean;
   className?: string;
   onPress: () => void;
 }
 
 /** The pill that opens the FX drawer. */
-export function FxButton(buttonProps: FxButtonProps): ReactElement {
+export function FxButton({ isOpen = false, ...buttonProps }: FxButtonProps): ReactElement {
   const { t } = useTranslation('fx');
   const helpProps = useHelpProps(t('help'));
-  return <Button label={t('title')} icon="sliders" {...helpProps} {...buttonProps} />;
+  return (
+    <Button
+      label={t('title')}
+      icon="sliders"
+      aria-expanded={isOpen}
+      variant={isOpen ? 'primary' : 'secondary'}
+      {...helpProps}
+      {...buttonProps}
+    />
+  );
 }

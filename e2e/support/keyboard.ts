@@ -1,0 +1,24 @@
+import type { Page } from '@playwright/test';
+
+import { getButton, getControl } from './app';
+
+/** `octaveText` is signed as on screen: '0', '+1' or '−1'. */
+export function getKey(page: Page, degreeIndex: number, octaveText = '0') {
+  const octavePattern = octaveText.replace('+', '\\+');
+  return getButton(page, new RegExp(`^Degree ${degreeIndex}, .* octave ${octavePattern}$`));
+}
+
+export function getFxPad(page: Page, padName: string) {
+  return getControl(page, 'group', padName);
+}
+
+/** Opens the Root sheet from the Keyboard and replaces the text of its field. */
+export async function typeRoot(page: Page, text: string) {
+  await getButton(page, /^Root, /).tap();
+  await getControl(page, 'textbox', 'Frequency').fill(text);
+}
+
+export async function latchKeys(page: Page, degreeIndices: number[]) {
+  await getControl(page, 'switch', 'Hold').tap();
+  for (const degreeIndex of degreeIndices) await getKey(page, degreeIndex).tap();
+}
