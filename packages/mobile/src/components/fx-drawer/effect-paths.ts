@@ -4,8 +4,8 @@ import type { LayoutSize } from '../../hooks/use-layout-size';
 import { convertPositionToPoint, PAD_INSET, type PadPosition } from './pad-geometry';
 
 /** The heights that the labels occupy above and below a drawing. */
-const TOP_MARGIN = 50;
-const BOTTOM_MARGIN = 26;
+const TOP_MARGIN = 54;
+const BOTTOM_MARGIN = 28;
 const GRID_SPACING = 22;
 const REVERB_BAR_SPACING = 4;
 const FILTER_SLOPE_WIDTH = 64;

@@ -46,7 +46,7 @@ export function FxPad({ padId }: { padId: FxPadId }): ReactElement {
             <PadAxis padId={padId} parameter={axes.y} icon="arrow-up" />
           </View>
           <PadValues padId={padId} />
-          <View className="flex-1 items-end justify-end">
+          <View className="flex-1 items-start justify-end">
             <PadAxis padId={padId} parameter={axes.x} icon="arrow-right" />
           </View>
         </View>

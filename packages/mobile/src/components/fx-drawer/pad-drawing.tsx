@@ -15,6 +15,9 @@ import { convertPositionToPoint } from './pad-geometry';
 import { useFxValue } from './use-fx';
 
 const HANDLE_RADIUS = 10;
+const HALO_RADIUS = 16;
+/** Large enough to show around a fingertip. */
+const DRAGGING_HALO_RADIUS = 28;
 
 const EFFECT_DRAWINGS = {
   filter: { createPath: createFilterPath, color: COLORS.filterEffect, strokeWidth: 2 },
@@ -58,12 +61,11 @@ export function PadDrawing({ padId, size, isDragging }: PadDrawingProps): ReactE
       <Circle
         cx={x}
         cy={y}
-        r={HANDLE_RADIUS}
-        fill={COLORS.accent}
-        stroke={isDragging ? color : COLORS.accent}
-        strokeOpacity={isDragging ? 0.45 : 0.16}
-        strokeWidth={isDragging ? 20 : 12}
+        r={isDragging ? DRAGGING_HALO_RADIUS : HALO_RADIUS}
+        fill={isDragging ? color : COLORS.accent}
+        fillOpacity={isDragging ? 0.4 : 0.16}
       />
+      <Circle cx={x} cy={y} r={HANDLE_RADIUS} fill={COLORS.accent} />
     </Svg>
   );
 }

@@ -1,10 +1,11 @@
 import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
-import { getPitchColor, RESTING_PITCH_OPACITY } from '../../theme/pitch-color';
+import { getPitchColor } from '../../theme/pitch-color';
 import { COLORS, FONT_FAMILIES, MAX_FONT_SCALE, RADII } from '../../theme/tokens';
 
 /** The distance from a key to the edges of the cell that responds to touches. */
 const KEY_INSET = 1.5;
+const KEY_BOTTOM_OPACITY = 0.22;
 const MIN_TALL_CELL_HEIGHT = 92;
 const MIN_REGULAR_CELL_HEIGHT = 46;
 const MIN_REGULAR_CELL_WIDTH = 42;
@@ -97,15 +98,19 @@ export function getKeySurfaceStyle(
   cellWidth: number,
   cellHeight: number,
   isSounding: boolean,
-): ViewStyle {
+): ViewStyle & { backgroundImage?: string } {
   const size = { width: cellWidth - 2 * KEY_INSET, height: cellHeight - 2 * KEY_INSET };
   if (isSounding) {
     const glow = `0 0 16px ${getPitchColor(cents, 0.55)}`;
     return { ...size, backgroundColor: getPitchColor(cents), boxShadow: glow };
   }
-  // An inset shadow draws the tint as a gradient from the bottom edge, without another view.
-  const blurRadius = Math.round(size.height);
-  const tint = getPitchColor(cents, RESTING_PITCH_OPACITY);
-  const gradient = `inset 0 ${-1.6 * blurRadius}px ${blurRadius}px ${-blurRadius}px ${tint}`;
-  return { ...size, backgroundColor: COLORS.panelBackground, boxShadow: gradient };
+  const tint = getPitchColor(cents, KEY_BOTTOM_OPACITY);
+  const gradient = `linear-gradient(${getPitchColor(cents, 0)}, ${tint})`;
+  return {
+    ...size,
+    backgroundColor: COLORS.panelBackground,
+    // Like a CSS vendor prefix: React Native reads the first name, standard CSS the second.
+    experimental_backgroundImage: gradient,
+    backgroundImage: gradient,
+  };
 }
