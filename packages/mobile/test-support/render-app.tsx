@@ -34,6 +34,7 @@ export async function renderApp(services = createTestServices()) {
 
 export async function pressControl(role, name) {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  // The handler's promise is not awaited: one that opens a dialog settles only when it closes.
+  await act(async () => void fireEvent.press(control));
   await emitLayoutEvents();
 }
