@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { AppServices } from '../services/app-services';
 import { createDialogStore, type DialogState } from './dialog-store';
+import { createExportFormStore, type ExportFormState } from './export-form-store';
 import { createPatternHistoryStore, type PatternHistoryState } from './pattern-history-store';
 import { createPlaybackStore, type PlaybackState } from './playback-store';
 import { createToastStore, type ToastState } from './toast-store';
@@ -14,6 +15,7 @@ export interface AppStores {
   playbackStore: StoreApi<PlaybackState>;
   toastStore: StoreApi<ToastState>;
   dialogStore: StoreApi<DialogState>;
+  exportFormStore: StoreApi<ExportFormState>;
 }
 
 export function createAppStores(services: AppServices, studioData: StudioData): AppStores {
@@ -24,5 +26,6 @@ export function createAppStores(services: AppServices, studioData: StudioData): 
     playbackStore: createPlaybackStore(services.audioEngine),
     toastStore: createToastStore(),
     dialogStore: createDialogStore(),
+    exportFormStore: createExportFormStore(),
   };
 }

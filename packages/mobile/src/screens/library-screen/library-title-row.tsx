@@ -8,12 +8,14 @@ import { IconButton } from '../../components/icon-button';
 import { useDialogs } from '../../dialogs/use-dialogs';
 import { useLibraryNavigation } from '../../navigation/use-library-navigation';
 import { TAB_ICONS } from '../../theme/tab-icons';
+import { useImportTuningFiles } from '../tuning-files/use-import-tuning-files';
 
 export const LibraryTitleRow = memo(function LibraryTitleRow(): ReactElement {
   const { t } = useTranslation('library');
   const navigation = useNavigation();
   const libraryNavigation = useLibraryNavigation();
   const { requestChoice } = useDialogs();
+  const importTuningFiles = useImportTuningFiles();
 
   async function showAddMenu(): Promise<void> {
     const source = await requestChoice({
@@ -48,6 +50,7 @@ export const LibraryTitleRow = memo(function LibraryTitleRow(): ReactElement {
     if (source === 'galaxy') navigation.navigate('Tabs', { screen: 'Galaxy' });
     if (source === 'explore') libraryNavigation.navigate('ExploreTunings');
     if (source === 'type') libraryNavigation.navigate('TypePitches');
+    if (source === 'import') await importTuningFiles();
   }
 
   return (

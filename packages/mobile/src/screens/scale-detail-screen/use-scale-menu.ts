@@ -6,6 +6,7 @@ import { useDialogs } from '../../dialogs/use-dialogs';
 import { useLibraryNavigation } from '../../navigation/use-library-navigation';
 import { TAB_ICONS } from '../../theme/tab-icons';
 import { useEditInGalaxy } from '../galaxy-screen/use-edit-in-galaxy';
+import { useExportTuningFile } from '../tuning-files/use-export-tuning-file';
 import { useScaleActions } from './use-scale-actions';
 
 type MenuAction = 'rename' | 'duplicate' | 'edit' | 'editPitches' | 'export' | 'delete';
@@ -20,6 +21,7 @@ export function useScaleMenu(context: PitchContext): () => Promise<void> {
   const { requestChoice } = useDialogs();
   const { renameScale, duplicateScale, deleteScale } = useScaleActions(scale);
   const editInGalaxy = useEditInGalaxy();
+  const exportTuningFile = useExportTuningFile();
 
   return async () => {
     const choices: Choice<MenuAction>[] = [
@@ -43,6 +45,7 @@ export function useScaleMenu(context: PitchContext): () => Promise<void> {
     if (action === 'duplicate') duplicateScale();
     if (action === 'edit') await editInGalaxy(scale);
     if (action === 'editPitches') navigation.navigate('TypePitches', { scaleId: scale.id });
+    if (action === 'export') await exportTuningFile(context);
     if (action === 'delete') await deleteScale();
   };
 }

@@ -1,0 +1,110 @@
+import { buildScale } from '@kleisma/core/test-support/builders';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { pressControl, renderApp } from '../../../test-support/render-app';
+import { createTestServices } from '../../../test-support/test-services';
+import { getPitchColor, RESTING_PITCH_OPACITY } from '../../theme/pitch-color';
+
+/** Opens the detail screen of 1/1, 5/4, for which Auto selects 22-TET. */
+async function openScaleDetail({ scaleFields = {}, settings = {} } = {}) {
+  const scale = buildScale({ id: 'third', name: 'Third', pitches: [[5, 4]], ...scaleFields });
+  const services = await renderApp(createTestServices({ scales: [scale], settings }));
+  await pressControl('tab', 'Library');
+  await pressControl('radio', 'My Scales');
+  await pressControl('button', /^Third, 2 notes/);
+  return services;
+}
+
+async function chooseScaleAction(actionName) {
+  await pressControl('button', 'More actions');
+  await pressControl('button', actionName);
+}
+
+test('Activate shows the scale in the header', async () => {
+  await openScaleDetail();
+
+  await pressControl('button', 'Activate');
+
+  expect(screen.getByLabelText(/^Third, 22-TET · Auto · within 4.5¢/)).toBeOnTheScreen();
+});
+
+test('a degree row names the nearest note and its offset', async () => {
+  await openScaleDetail({ scaleFields: { isFixedTuning: true } });
+
+  expect(
+    screen.getByLabelText('Play degree 1: 5/4, sounds at 386.3 cents, E −14¢'),
+  ).toBeOnTheScreen();
+});
+
+test('"Play exactly as written" makes a degree sound at its ratio', async () => {
+  const { audioEngine } = await openScaleDetail({ settings: { rootHz: 400 } });
+
+  await pressControl('button', 'Play exactly as written');
+  await pressControl('button', /^Play degree 1/);
+
+  expect(audioEngine.listCallArgs('noteOn')[0][0]).toBeCloseTo(500, 9);
+});
+
+test('the reference pitch of an imported scale can become the root', async () => {
+  const { audioEngine } = await openScaleDetail({ scaleFields: { referenceRootHz: 432 } });
+
+  await pressControl('button', 'Use 432.00 Hz as the root');
+  await pressControl('button', /^Play degree 0/);
+
+  expect(audioEngine.listCallArgs('noteOn')[0][0]).toBe(432);
+});
+
+test('the row of the sounding degree is lit during a preview', async () => {
+  const { audioEngine } = await openScaleDetail({ scaleFields: { isFixedTuning: true } });
+  await pressControl('button', 'Preview');
+
+  act(() => audioEngine.emitEvent({ type: 'previewNote', previewId: 'third', noteIndex: 1 }));
+
+  expect(screen.getByLabelText(/^Play degree 1/)).toHaveStyle({
+    backgroundColor: getPitchColor(386.3, RESTING_PITCH_OPACITY),
+  });
+});
+
+test('a tuning chosen in the picker applies to the active scale too', async () => {
+  await openScaleDetail();
+  await pressControl('button', 'Tuning');
+
+  await pressControl('radio', '12-TET');
+
+  expect(screen.getByText('12-TET · Manual · within 50.0¢')).toBeOnTheScreen();
+});
+
+test('Rename changes the heading', async () => {
+  await openScaleDetail();
+  await chooseScaleAction('Rename');
+
+  fireEvent.changeText(screen.getByLabelText('Name'), '  Pure third ');
+  await pressControl('button', 'Save');
+
+  expect(screen.getByRole('heading', { name: 'Pure third' })).toBeOnTheScreen();
+});
+
+test('Duplicate shows the copy in My Scales', async () => {
+  await openScaleDetail();
+
+  await chooseScaleAction('Duplicate');
+
+  expect(screen.getByRole('button', { name: /^Third copy, 2 notes/ })).toBeOnTheScreen();
+});
+
+test('cancelling Delete keeps the scale', async () => {
+  await openScaleDetail();
+  await chooseScaleAction('Delete');
+
+  await pressControl('button', 'Cancel');
+
+  expect(screen.getByRole('heading', { name: 'Third' })).toBeOnTheScreen();
+});
+
+test('a mode is saved to My Scales under its starting degree', async () => {
+  await openScaleDetail();
+
+  await pressControl('button', 'Save as new scale');
+
+  expect(screen.getByRole('button', { name: /^Third from 1, 2 notes/ })).toBeOnTheScreen();
+});
