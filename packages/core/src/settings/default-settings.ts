@@ -21,5 +21,6 @@ export function createDefaultSettings(activePatternId: string): Settings {
     masterVolume: 1,
     hapticsOn: true,
     isGalaxyHintDismissed: false,
+    dismissedUnreadableCount: 0,
   };
 }

@@ -40,6 +40,8 @@ export const settingsSchema = z.object({
   masterVolume: createNumberSchema(UNIT_RANGE),
   hapticsOn: z.boolean(),
   isGalaxyHintDismissed: z.boolean(),
+  /** The banner about unreadable records returns when their count exceeds this. */
+  dismissedUnreadableCount: z.int().nonnegative(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

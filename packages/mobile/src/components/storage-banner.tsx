@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useStores } from '../hooks/app-context';
+import { useSetting, useUpdateSettings } from '../hooks/use-studio';
 import { useToast } from '../hooks/use-toast';
 import { useUnreadableRecords } from '../hooks/use-unreadable-records';
 import { Banner } from './banner';
@@ -14,7 +15,14 @@ export function StorageBanner(): ReactElement | null {
   const showToast = useToast();
   const hasWriteFailed = useStore(storageStore, (state) => state.hasWriteFailed);
   const { unreadableCount, showDetails } = useUnreadableRecords();
-  const [dismissedCount, setDismissedCount] = useState(0);
+  const dismissedCount = useSetting('dismissedUnreadableCount');
+  const updateSettings = useUpdateSettings();
+
+  // Records that are readable again must not hide the report of a later fault.
+  useEffect(() => {
+    if (unreadableCount >= dismissedCount) return;
+    updateSettings({ dismissedUnreadableCount: unreadableCount });
+  }, [dismissedCount, unreadableCount, updateSettings]);
 
   async function retryWrite(): Promise<void> {
     const isSaved = await storageStore.getState().saveChanges();
@@ -31,13 +39,13 @@ export function StorageBanner(): ReactElement | null {
       />
     );
   }
-  if (unreadableCount === 0 || unreadableCount === dismissedCount) return null;
+  if (unreadableCount <= dismissedCount) return null;
   return (
     <Banner
       icon="alert-triangle"
       message={t('unreadable.summary', { count: unreadableCount })}
       action={{ label: t('unreadable.details'), onPress: showDetails }}
-      onDismiss={() => setDismissedCount(unreadableCount)}
+      onDismiss={() => updateSettings({ dismissedUnreadableCount: unreadableCount })}
     />
   );
 }

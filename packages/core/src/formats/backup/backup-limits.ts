@@ -4,7 +4,7 @@ import { BackupError } from './backup-error';
 const BYTES_PER_MB = 1_000_000;
 
 /** Holds `MAX_USER_SCALE_COUNT` scales and `MAX_PATTERN_COUNT` patterns of the largest size. */
-export const MAX_BACKUP_BYTES = 150 * BYTES_PER_MB;
+export const MAX_BACKUP_BYTES = 200 * BYTES_PER_MB;
 
 /** Android writes a row above about 2 MB, and then cannot read it. */
 export const MAX_RECORD_JSON_LENGTH = 400_000;

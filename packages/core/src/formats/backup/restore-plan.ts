@@ -37,6 +37,12 @@ function hasOnlyPlaceholderPattern(data: StudioData): boolean {
   return data.patterns.size === 1 && isEmpty;
 }
 
+/** Returns the ids that the backup's patterns refer to and that none of its scales has. */
+function listExternalScaleIds({ scales, patterns }: Backup): string[] {
+  const scaleIds = new Set(scales.map((scale) => scale.id));
+  return patterns.map((pattern) => pattern.scaleId).filter((scaleId) => !scaleIds.has(scaleId));
+}
+
 /**
  * Compares `backup` with `data`. No added record takes the id of one of `unreadableRecords`.
  *
@@ -51,8 +57,11 @@ export function createRestorePlan(
     ...BUILT_IN_SCALES_BY_ID.keys(),
     ...collectUnreadableIds(unreadableRecords, 'scale'),
   ]);
-  const backupScales = backup.scales.map((scale) => ({ ...scale, builtIn: false }));
-  const scales = mergeRecords<Scale>(data.userScales, backupScales, reservedScaleIds);
+  const scales = mergeRecords<Scale>(
+    data.userScales,
+    backup.scales.map((scale) => ({ ...scale, builtIn: false })),
+    [...reservedScaleIds, ...listExternalScaleIds(backup)],
+  );
 
   function findLibraryScaleId(scaleId: string): string | null {
     const isInLibrary = reservedScaleIds.has(scaleId) || data.userScales.has(scaleId);
@@ -78,6 +87,8 @@ export function createRestorePlan(
     ...backup.settings,
     activeScaleId: findLibraryScaleId(activeScaleId) ?? FALLBACK_SCALE_ID,
     activePatternId: patterns.idsByBackupId.get(activePatternId) ?? data.settings.activePatternId,
+    // This field describes the device's storage, not a preference.
+    dismissedUnreadableCount: data.settings.dismissedUnreadableCount,
   };
   return { backupCreatedAt: backup.createdAt, scales, patterns, settings };
 }
