@@ -1,7 +1,7 @@
 import { clampFirstRowIndex } from '@kleisma/core';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type DimensionValue } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useLayoutSize } from '../hooks/use-layout-size';
@@ -11,6 +11,8 @@ import { AppText } from './app-text';
 import { Icon } from './icon';
 
 export const SCROLL_RAIL_WIDTH = 34;
+
+const MIN_LABELLED_RAIL_HEIGHT = 140;
 
 interface ScrollRailProps {
   /** The accessible name. */
@@ -37,13 +39,12 @@ export function ScrollRail({
   const [size, handleLayout] = useLayoutSize();
   /** The distance in rows from the top of the thumb to the pointer that drags it. */
   const dragOffsetRef = useRef(0);
+  const maxFirstRowIndex = rowCount - visibleRowCount;
+  const hasSectionLabels =
+    sectionLabels.length > 0 && size !== null && size.height >= MIN_LABELLED_RAIL_HEIGHT;
 
   function getPointerRow(pointer: Pointer): number {
     return size === null ? 0 : (pointer.y / size.height) * rowCount;
-  }
-
-  function getTrackPercentage(spannedRowCount: number): DimensionValue {
-    return `${(100 * spannedRowCount) / rowCount}%`;
   }
 
   function scrollToRow(rowIndex: number): void {
@@ -68,7 +69,7 @@ export function ScrollRail({
   const adjustableProps = getAdjustableProps({
     label,
     value: firstRowIndex,
-    range: { min: 0, max: rowCount - visibleRowCount },
+    range: { min: 0, max: maxFirstRowIndex },
     valueText: t('visibleRows', {
       firstRowNumber: firstRowIndex + 1,
       lastRowNumber: firstRowIndex + visibleRowCount,
@@ -87,22 +88,28 @@ export function ScrollRail({
         {...adjustableProps}
       >
         <View className="flex-1 rounded-cell bg-panelBackground">
+          <View style={{ flexGrow: firstRowIndex }} />
           <View
-            className="absolute inset-x-0 items-center justify-center rounded-cell border border-captionText bg-track"
-            style={{
-              top: getTrackPercentage(firstRowIndex),
-              height: getTrackPercentage(visibleRowCount),
-            }}
+            className="min-h-[24px] basis-0 items-center justify-center rounded-cell bg-accent/30"
+            style={{ flexGrow: visibleRowCount }}
           >
-            {sectionLabels.length === 0 && <Icon name="menu" size={14} />}
+            {!hasSectionLabels && <Icon name="menu" size={14} />}
           </View>
-          {sectionLabels.map((sectionLabel, sectionIndex) => (
-            <View key={sectionIndex} className="flex-1 items-center justify-center">
-              <AppText size="caption" weight="medium" maxFontSizeMultiplier={1}>
-                {sectionLabel}
-              </AppText>
+          <View style={{ flexGrow: maxFirstRowIndex - firstRowIndex }} />
+          {hasSectionLabels && (
+            <View className="absolute inset-0 items-center justify-around">
+              {sectionLabels.map((sectionLabel, sectionIndex) => (
+                <AppText
+                  key={sectionIndex}
+                  size="caption"
+                  weight="medium"
+                  maxFontSizeMultiplier={1}
+                >
+                  {sectionLabel}
+                </AppText>
+              ))}
             </View>
-          ))}
+          )}
         </View>
       </View>
     </GestureDetector>

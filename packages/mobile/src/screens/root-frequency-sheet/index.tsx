@@ -5,6 +5,7 @@ import { AppText } from '../../components/app-text';
 import { Button } from '../../components/button';
 import { Sheet } from '../../components/sheet';
 import { TextField } from '../../components/text-field';
+import { useIsKeyboardVisible } from '../../hooks/use-is-keyboard-visible';
 import { NotePicker } from './note-picker';
 import { useRootEntry } from './use-root-entry';
 
@@ -13,6 +14,7 @@ const MAX_TEXT_LENGTH = 20;
 export function RootFrequencySheet(): ReactElement {
   const { t } = useTranslation('keyboard');
   const entry = useRootEntry();
+  const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <Sheet
       title={t('root.label')}
@@ -20,9 +22,12 @@ export function RootFrequencySheet(): ReactElement {
         <Button size="large" variant="primary" label={t('root.done')} onPress={entry.submitText} />
       }
     >
-      <AppText size="detail" color="detailText">
-        {t('root.help')}
-      </AppText>
+      {/* On a small phone, the field and its error need all the space above the keyboard. */}
+      {!isKeyboardVisible && (
+        <AppText size="detail" color="detailText">
+          {t('root.help')}
+        </AppText>
+      )}
       <TextField
         label={t('root.frequency')}
         suffix={t('root.unit')}
