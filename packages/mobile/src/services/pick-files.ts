@@ -13,9 +13,8 @@ export async function pickFiles(options: { allowsMultiple: boolean }): Promise<P
     // for one unreadable file. `File` reads its content URIs directly.
     copyToCacheDirectory: Platform.OS === 'ios',
   });
-  return (result.assets ?? []).map(({ name, size, uri }) => ({
-    fileName: name,
-    sizeBytes: size ?? new File(uri).size,
-    readBytes: async () => new File(uri).bytes(),
-  }));
+  return (result.assets ?? []).map(({ name, size, uri }) => {
+    const file = new File(uri);
+    return { fileName: name, sizeBytes: size ?? file.size, readBytes: () => file.bytes() };
+  });
 }
