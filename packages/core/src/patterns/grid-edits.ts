@@ -2,6 +2,11 @@ import { getPositiveModulo, listIndices } from '../common/numbers';
 import { MAX_LAUNCH_COLUMN_COUNT } from './pattern-constants';
 import type { Pattern } from './pattern-schema';
 
+export interface GridCellAddress {
+  degreeIndex: number;
+  columnIndex: number;
+}
+
 type CellPredicate = (degreeIndex: number, columnIndex: number) => boolean;
 
 const COLUMN_INDICES = listIndices(MAX_LAUNCH_COLUMN_COUNT);
@@ -19,16 +24,27 @@ export function createLaunchGrid(rowCount: number, isCellOn: CellPredicate): boo
   return rows.slice(0, lastUsedRowIndex + 1);
 }
 
-export function setGridCell(
+/** Returns `pattern` itself if each of `cells` is already in the state `isOn`. */
+export function setGridCells(
   pattern: Pattern,
-  degreeIndex: number,
-  columnIndex: number,
+  cells: readonly GridCellAddress[],
   isOn: boolean,
 ): Pattern {
-  const rowCount = Math.max(pattern.launchGrid.length, degreeIndex + 1);
-  const launchGrid = createLaunchGrid(rowCount, (degree, column) =>
-    degree === degreeIndex && column === columnIndex ? isOn : isGridCellOn(pattern, degree, column),
+  const isUnchanged = cells.every(
+    (cell) => isGridCellOn(pattern, cell.degreeIndex, cell.columnIndex) === isOn,
   );
+  if (isUnchanged) return pattern;
+
+  const rowCount = Math.max(
+    pattern.launchGrid.length,
+    ...cells.map((cell) => cell.degreeIndex + 1),
+  );
+  const launchGrid = createLaunchGrid(rowCount, (degree, column) => {
+    const isTarget = cells.some(
+      (cell) => cell.degreeIndex === degree && cell.columnIndex === column,
+    );
+    return isTarget ? isOn : isGridCellOn(pattern, degree, column);
+  });
   return { ...pattern, launchGrid };
 }
 

@@ -1,5 +1,7 @@
 export * from './compile-sequence';
 export * from './create-pattern';
+export * from './example-patterns';
+export * from './example-scores';
 export * from './grid-edits';
 export * from './pattern-constants';
 export * from './pattern-history';

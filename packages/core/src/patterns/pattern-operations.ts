@@ -1,6 +1,7 @@
 import { CoreError } from '../common/core-error';
 import { MAX_PATTERN_COUNT } from '../common/limits';
 import { collectNameKeys, createUniqueName, normalizeName } from '../common/names';
+import { sortByLatestUpdate } from '../common/record-order';
 import { updateSettings } from '../studio/settings-operations';
 import { getActivePattern, type StudioData } from '../studio/studio-data';
 import type { Pattern } from './pattern-schema';
@@ -10,15 +11,6 @@ export class PatternLimitError extends CoreError<'tooManyPatterns'> {}
 /** Stores `pattern` under its id. */
 export function upsertPattern(data: StudioData, pattern: Pattern): StudioData {
   return { ...data, patterns: new Map(data.patterns).set(pattern.id, pattern) };
-}
-
-/** Returns the patterns, most recently updated first. */
-export function sortPatternsByUpdate(patterns: StudioData['patterns']): Pattern[] {
-  // ISO timestamps sort as text.
-  return Array.from(patterns.values()).sort((first, second) => {
-    if (first.updatedAt === second.updatedAt) return 0;
-    return first.updatedAt > second.updatedAt ? -1 : 1;
-  });
 }
 
 /** Opens `pattern` and activates its scale. */
@@ -67,7 +59,7 @@ export function deletePattern(
 
   const wasOpen = data.settings.activePatternId === patternId;
   const nextData = { ...data, patterns };
-  return wasOpen ? openPattern(nextData, sortPatternsByUpdate(patterns)[0]) : nextData;
+  return wasOpen ? openPattern(nextData, sortByLatestUpdate(patterns.values())[0]) : nextData;
 }
 
 export function dismissRebindNotice(data: StudioData): StudioData {

@@ -3,6 +3,7 @@ import { getSeededRandom } from '../common/random';
 import { replaceShownCells } from './grid-edits';
 import type { Pattern, Step } from './pattern-schema';
 import { STEPS_PER_BEAT } from './sequence';
+import { splitScaleStepIndex } from './step-edits';
 
 const OFFBEAT_NOTE_PROBABILITY = 0.6;
 const BEAT_VELOCITY_RANGE = { min: 96, max: 116 };
@@ -39,8 +40,7 @@ function generateMelody(options: MelodyOptions): Step[] {
     const isOnBeat = stepIndex % stepsPerBeat === 0;
     steps.push({
       on: isOnBeat || sampleFraction() < OFFBEAT_NOTE_PROBABILITY,
-      degree: scaleStepIndex % degreeCount,
-      octave: Math.floor(scaleStepIndex / degreeCount),
+      ...splitScaleStepIndex(scaleStepIndex, degreeCount),
       velocity: sampleInteger(isOnBeat ? BEAT_VELOCITY_RANGE : OFFBEAT_VELOCITY_RANGE),
     });
     scaleStepIndex = sampleInteger({

@@ -1,0 +1,45 @@
+import { getBuiltInScale } from '../scales/built-in-scales';
+import { createPattern } from './create-pattern';
+import { EXAMPLE_SCORES, type ExampleId } from './example-scores';
+import { createLaunchGrid } from './grid-edits';
+import type { Pattern } from './pattern-schema';
+import { splitScaleStepIndex } from './step-edits';
+
+/** @example parseScoreLine('0+4 . 2') // [[0, 4], [], [2]] */
+function parseScoreLine(line: string): number[][] {
+  return line.split(/ +/).map((token) => (token === '.' ? [] : token.split('+').map(Number)));
+}
+
+export function createExamplePattern(
+  exampleId: ExampleId,
+  fields: Pick<Pattern, 'id' | 'name' | 'updatedAt'>,
+): Pattern {
+  const score = EXAMPLE_SCORES[exampleId];
+  const degreeCount = getBuiltInScale(score.scaleId).degrees.length;
+  const melody = parseScoreLine(score.melody);
+  const columns = parseScoreLine(score.grid);
+  const emptyPattern = createPattern({ ...fields, scaleId: score.scaleId });
+
+  const steps = emptyPattern.steps.map((emptyStep, stepIndex) => {
+    const degreeOffset = melody.at(stepIndex)?.at(0);
+    if (degreeOffset === undefined) return emptyStep;
+    return {
+      on: true,
+      ...splitScaleStepIndex(score.melodyOctave * degreeCount + degreeOffset, degreeCount),
+      velocity: score.velocities[stepIndex % score.velocities.length],
+    };
+  });
+
+  return {
+    ...emptyPattern,
+    mode: score.mode,
+    stepLength: score.stepLength,
+    stepCount: melody.length,
+    steps,
+    launchColumns: columns.length === 16 ? 16 : 8,
+    launchGrid: createLaunchGrid(
+      degreeCount,
+      (degreeIndex, columnIndex) => columns.at(columnIndex)?.includes(degreeIndex) ?? false,
+    ),
+  };
+}
