@@ -1,11 +1,8 @@
-import { getSoundingCents } from '@kleisma/core';
+import { getSoundingCents, type PitchContext } from '@kleisma/core';
 import { useMemo } from 'react';
 
-import { useActivePitchContext } from './use-pitch-context';
-
-/** Returns the cents at which each degree of the active scale sounds. */
-export function useDegreeCents(): readonly number[] {
-  const context = useActivePitchContext();
+/** Returns the cents at which each degree of `context.scale` sounds. */
+export function useDegreeCents(context: PitchContext): readonly number[] {
   return useMemo(
     () => context.scale.degrees.map((_, degreeIndex) => getSoundingCents(context, degreeIndex)),
     [context],

@@ -1,10 +1,12 @@
 import { getPatternStepIndex } from '@kleisma/core';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { Button } from '../../components/button';
+import { FxDrawer } from '../../components/fx-drawer';
+import { FxBar } from '../../components/fx-drawer/fx-bar';
 import { PatternToolbar } from '../../components/pattern/pattern-toolbar';
 import { RebindNotice } from '../../components/pattern/rebind-notice';
 import { TempoRow } from '../../components/pattern/tempo-row';
@@ -18,6 +20,7 @@ export function SequencerScreen(): ReactElement {
   const { t } = useTranslation('patterns');
   const navigation = useNavigation();
   const playhead = usePlayhead(getPatternStepIndex);
+  const [isFxOpen, setIsFxOpen] = useState(false);
   return (
     <View className="flex-1">
       <RebindNotice />
@@ -28,15 +31,23 @@ export function SequencerScreen(): ReactElement {
           onPress={() => navigation.navigate('Export')}
         />
       </PatternToolbar>
-      <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow gap-2.5 px-4 pb-3">
-        <StepOverview playhead={playhead} />
-        <StepGrid playhead={playhead} />
-        <View className="gap-1">
-          <ModePicker />
-          <TempoRow />
-          <StepSettingsRow />
-        </View>
-      </ScrollView>
+      <View
+        accessibilityElementsHidden={isFxOpen}
+        importantForAccessibility={isFxOpen ? 'no-hide-descendants' : 'auto'}
+        className="flex-1"
+      >
+        <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow gap-2.5 px-4 pb-3">
+          <StepOverview playhead={playhead} />
+          <StepGrid playhead={playhead} />
+          <View className="gap-1">
+            <ModePicker />
+            <TempoRow />
+            <StepSettingsRow />
+          </View>
+        </ScrollView>
+        <FxBar onPress={() => setIsFxOpen(true)} />
+      </View>
+      {isFxOpen && <FxDrawer onClose={() => setIsFxOpen(false)} />}
     </View>
   );
 }

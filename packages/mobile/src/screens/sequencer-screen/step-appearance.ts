@@ -1,3 +1,4 @@
+import { getSoundingSurfaceStyle } from '../../components/pattern/sounding-style';
 import { getPitchColor, getPitchTextColor, RESTING_PITCH_OPACITY } from '../../theme/pitch-color';
 import { COLORS } from '../../theme/tokens';
 import type { StepAppearance } from './step-face';
@@ -38,11 +39,7 @@ export function getSoundingAppearance(cents: number | undefined): StepAppearance
     };
   }
   return {
-    surfaceStyle: {
-      backgroundColor: getPitchColor(cents),
-      borderColor: COLORS.accent,
-      boxShadow: `0 0 0 1px ${COLORS.accent}, 0 0 18px ${getPitchColor(cents, 0.55)}`,
-    },
+    surfaceStyle: getSoundingSurfaceStyle(cents),
     numberColor: 'onAccent',
     degreeColor: COLORS.onAccent,
     velocityColor: COLORS.onAccent,

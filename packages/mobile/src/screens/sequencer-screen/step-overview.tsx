@@ -1,24 +1,19 @@
 import { compileLayer, getActivePattern, STEP_COUNT_RANGE } from '@kleisma/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 
 import { AppText } from '../../components/app-text';
 import { Card } from '../../components/card';
 import { NotePlot } from '../../components/pattern/note-plot';
+import { PlayheadBar } from '../../components/pattern/playhead-bar';
 import { useLayoutSize } from '../../hooks/use-layout-size';
 import { useActivePitchContext } from '../../hooks/use-pitch-context';
-import { STOPPED_POSITION } from '../../hooks/use-playhead';
 import { useStudio } from '../../hooks/use-studio';
-import { COLORS } from '../../theme/tokens';
 
 const PLOT_MARGIN = 7;
 const NOTE_HEIGHT = 5;
-
-const STYLES = StyleSheet.create({
-  playhead: { position: 'absolute', top: 0, bottom: 0, backgroundColor: COLORS.track },
-});
 
 /** All 32 steps in one row. The part after the last active step is darker. */
 export function StepOverview({ playhead }: { playhead: SharedValue<number> }): ReactElement {
@@ -28,10 +23,6 @@ export function StepOverview({ playhead }: { playhead: SharedValue<number> }): R
   const hasNotes = columns.some((notes) => notes.length > 0);
   const stepWidth = (size?.width ?? 0) / STEP_COUNT_RANGE.max;
   const activeWidth = stepWidth * columns.length;
-  const playheadStyle = useAnimatedStyle(() => ({
-    opacity: playhead.get() === STOPPED_POSITION ? 0 : 1,
-    transform: [{ translateX: playhead.get() * stepWidth }],
-  }));
 
   return (
     <Card className="min-h-[44px] grow basis-[44px] overflow-hidden px-2">
@@ -49,7 +40,7 @@ export function StepOverview({ playhead }: { playhead: SharedValue<number> }): R
                 style={{ left: activeWidth }}
               />
             )}
-            <Animated.View style={[STYLES.playhead, { width: stepWidth }, playheadStyle]} />
+            <PlayheadBar playhead={playhead} left={0} width={stepWidth} />
             <View>
               <NotePlot
                 columns={columns}

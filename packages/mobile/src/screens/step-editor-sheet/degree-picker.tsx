@@ -5,6 +5,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useDegreeCents } from '../../hooks/use-degree-cents';
 import { useLayoutSize } from '../../hooks/use-layout-size';
+import { useActivePitchContext } from '../../hooks/use-pitch-context';
 import { DEGREE_ROW_HEIGHT, DegreeOption } from './degree-option';
 
 const MAX_SINGLE_ROW_COUNT = 7;
@@ -23,7 +24,7 @@ interface DegreePickerProps {
 /** One option for each degree. Large scales scroll, and the selected degree is kept in view. */
 export function DegreePicker({ selectedDegree, onSelect }: DegreePickerProps): ReactElement {
   const { t } = useTranslation('sequencer');
-  const degreeCents = useDegreeCents();
+  const degreeCents = useDegreeCents(useActivePitchContext());
   const screenHeight = useSafeAreaFrame().height;
   const [size, handleLayout] = useLayoutSize();
   const scrollViewRef = useRef<ScrollView>(null);
