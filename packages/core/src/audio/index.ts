@@ -1,1 +1,2 @@
 export * from './audio-engine';
+export * from './synth-messages';
