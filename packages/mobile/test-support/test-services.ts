@@ -2,6 +2,7 @@ import { listStorageEntries } from '@kleisma/core';
 import { buildStudioData, type StudioFields } from '@kleisma/core/test-support/builders';
 
 import { FakeAudioEngine } from '../../../dev/FakeAudioEngine';
+import { FakeSilentModeMonitor } from '../../../dev/fake-silent-mode-monitor';
 import { MemoryStorage } from '../../../dev/memory-storage';
 
 /** Creates stand-in services. Without `storedData`, storage is empty, as on a fresh install. */
@@ -9,8 +10,9 @@ export function createTestServices(storedData?: StudioFields) {
   let idCount = 0;
   return {
     audioEngine: new FakeAudioEngine(),
-    silentModeMonitor: { subscribe: jest.fn(() => jest.fn()) },
+    silentModeMonitor: new FakeSilentModeMonitor(),
     acquireWakeLock: jest.fn(() => jest.fn()),
+    acquireAudioFocus: jest.fn(() => jest.fn()),
     storage: new MemoryStorage(storedData ? listStorageEntries(buildStudioData(storedData)) : []),
     shareFile: jest.fn().mockResolvedValue(undefined),
     pickFiles: jest.fn().mockResolvedValue([]),

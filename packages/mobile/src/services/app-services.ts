@@ -27,6 +27,8 @@ export interface AppServices {
   silentModeMonitor: SilentModeMonitor;
   /** Keeps the screen awake until the returned function is called. */
   acquireWakeLock: () => () => void;
+  /** Has calls and other apps interrupt the engine, until the returned function is called. */
+  acquireAudioFocus: () => () => void;
   storage: KeyValueStorage;
   /** Opens the share sheet. It also resolves when the user cancels. */
   shareFile: (file: SharedFile) => Promise<void>;

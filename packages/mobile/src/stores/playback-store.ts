@@ -10,8 +10,11 @@ export interface PlaybackState {
   previewId: string | null;
   /** Incremented whenever everything is silenced, so that owners of live notes can reset. */
   stopCount: number;
+  /** The engine could not recover, and makes no sound until it is restarted. */
+  hasEngineFailed: boolean;
   startSequence: () => void;
   stopAll: () => void;
+  restartEngine: () => void;
 }
 
 /** Returns whether something sounds without a finger on the screen. */
@@ -32,10 +35,15 @@ export function createPlaybackStore(audioEngine: AudioEngine): StoreApi<Playback
   return createStore<PlaybackState>((set) => ({
     ...SILENT_STATE,
     stopCount: 0,
+    hasEngineFailed: false,
     startSequence: () => set({ isSequencePlaying: true }),
     stopAll: () => {
       set((state) => ({ ...SILENT_STATE, stopCount: state.stopCount + 1 }));
       audioEngine.stopAll();
+    },
+    restartEngine: () => {
+      set({ hasEngineFailed: false });
+      audioEngine.restartSynth();
     },
   }));
 }

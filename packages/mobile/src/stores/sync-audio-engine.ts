@@ -1,21 +1,78 @@
-import {
-  compileSequence,
-  createPitchContext,
-  getActivePattern,
-  getActiveScale,
-} from '@kleisma/core';
+import type { AudioEngine, AudioEngineEvent } from '@kleisma/core';
 
 import type { AppServices } from '../services/app-services';
 import type { AppStores } from './app-stores';
+import { getEngineState, sendEngineState, type EngineState } from './engine-state';
+import { isSoundingUnattended } from './playback-store';
 
-/** Keeps the audio engine in step with the stores. Returns the function that stops doing so. */
-export function syncAudioEngine({ audioEngine }: AppServices, stores: AppStores): () => void {
-  return stores.playbackStore.subscribe((state, previousState) => {
-    if (!state.isSequencePlaying || previousState.isSequencePlaying) return;
-    const data = stores.studioStore.getState();
-    const context = createPitchContext(getActiveScale(data), data.settings);
-    audioEngine.startSequence(
-      compileSequence(getActivePattern(data), context, data.settings.tempo),
-    );
-  });
+function syncEngineState(
+  audioEngine: AudioEngine,
+  { studioStore, playbackStore }: AppStores,
+): () => void {
+  let sentState: EngineState | null = null;
+
+  function sendChanges(): void {
+    const state = getEngineState(studioStore.getState(), playbackStore.getState());
+    sendEngineState(audioEngine, state, sentState);
+    sentState = state;
+  }
+
+  function handleEngineEvent(event: AudioEngineEvent): void {
+    const { previewId, stopAll } = playbackStore.getState();
+    switch (event.type) {
+      case 'ready':
+        // A preview that was started before this event never reached the synth.
+        playbackStore.setState({ hasEngineFailed: false, previewId: null });
+        sentState = null;
+        return sendChanges();
+      case 'interrupted':
+        return stopAll();
+      case 'failed':
+        return playbackStore.setState({ hasEngineFailed: true });
+      case 'previewEnd':
+        if (event.previewId === previewId) playbackStore.setState({ previewId: null });
+    }
+  }
+
+  sendChanges();
+  return combineCleanups([
+    studioStore.subscribe(sendChanges),
+    playbackStore.subscribe(sendChanges),
+    audioEngine.subscribe(handleEngineEvent),
+  ]);
+}
+
+/** Holds the resource that `acquireResource` returns for as long as something sounds unattended. */
+function holdWhileSounding(
+  acquireResource: () => () => void,
+  { playbackStore }: AppStores,
+): () => void {
+  let releaseResource: (() => void) | null = null;
+
+  function setIsHeld(isHeld: boolean): void {
+    if (isHeld) {
+      releaseResource ??= acquireResource();
+    } else {
+      releaseResource?.();
+      releaseResource = null;
+    }
+  }
+
+  const unsubscribe = playbackStore.subscribe(() =>
+    setIsHeld(isSoundingUnattended(playbackStore.getState())),
+  );
+  return combineCleanups([unsubscribe, () => setIsHeld(false)]);
+}
+
+function combineCleanups(cleanups: (() => void)[]): () => void {
+  return () => cleanups.forEach((runCleanup) => runCleanup());
+}
+
+/** Synchronizes the audio engine and the stores. Returns the function that stops doing so. */
+export function syncAudioEngine(services: AppServices, stores: AppStores): () => void {
+  return combineCleanups([
+    syncEngineState(services.audioEngine, stores),
+    holdWhileSounding(services.acquireWakeLock, stores),
+    holdWhileSounding(services.acquireAudioFocus, stores),
+  ]);
 }
