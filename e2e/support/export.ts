@@ -1,8 +1,23 @@
+import { buildPattern } from '@kleisma/core/test-support/builders';
 import { readMidiNotes } from '@kleisma/core/test-support/read-midi';
 import type { Page } from '@playwright/test';
 
 import { getButton, getControl, openTab } from './app';
 import { tapAndDownloadFile } from './files';
+
+/** One repeat lasts 93 seconds, so three are just within the WAV limit and four exceed it. */
+export const LONG_PATTERN_DATA = {
+  patterns: [
+    buildPattern({
+      name: 'Slow alap',
+      notes: new Array(32).fill(0),
+      stepCount: 32,
+      stepLength: '1/4',
+      mode: 'pingpong',
+    }),
+  ],
+  settings: { tempo: 40 },
+};
 
 export async function openExportSheet(page: Page) {
   await openTab(page, 'Sequencer');

@@ -6,7 +6,7 @@ import {
   type Pattern,
   type Sequence,
 } from '@kleisma/core';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
@@ -15,7 +15,7 @@ import { Button } from '../../components/button';
 import { ErrorText } from '../../components/error-text';
 import { ProgressSheet } from '../../components/progress-sheet';
 import { Sheet } from '../../components/sheet';
-import { createExportFormStore } from '../../stores/export-form-store';
+import { useStores } from '../../hooks/app-context';
 import { ExportHeader } from './export-header';
 import { formatExportError, formatExportLength } from './export-text';
 import { FileNameField } from './file-name-field';
@@ -31,7 +31,7 @@ interface ExportFormProps {
 
 export function ExportForm({ pattern, sequence }: ExportFormProps): ReactElement {
   const { t } = useTranslation('export');
-  const [exportFormStore] = useState(createExportFormStore);
+  const { exportFormStore } = useStores();
   const { format, midiLayout, repeatCount, typedFileNames } = useStore(exportFormStore);
   const updateForm = exportFormStore.setState;
   const { renderFraction, startExport, cancelExport } = useSequenceExport();
