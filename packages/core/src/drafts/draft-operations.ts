@@ -14,6 +14,12 @@ export function pickScalePitches(pitches: ScalePitches): ScalePitches {
   return createScalePitches(pitches.degrees, getPeriodDegree(pitches));
 }
 
+/** Returns `scale` with the degrees and period of `pitches`. */
+export function replaceScalePitches(scale: Scale, pitches: ScalePitches): Scale {
+  const { periodRatio, ...otherFields } = scale;
+  return { ...otherFields, ...pickScalePitches(pitches) };
+}
+
 export function createDraftFromScale(scale: Scale): Draft {
   return { ...pickScalePitches(scale), sourceScaleId: scale.id };
 }
@@ -52,6 +58,13 @@ function addDraftDegree(draft: Draft, degree: Degree): Draft {
   return { ...draft, degrees };
 }
 
+/** Returns `draft` itself if `cents` is the root or is not a degree. */
+export function removeDraftDegree(draft: Draft, cents: number): Draft {
+  const degreeIndex = findDegreeIndex(draft, cents);
+  if (degreeIndex <= 0) return draft;
+  return { ...draft, degrees: draft.degrees.filter((_, index) => index !== degreeIndex) };
+}
+
 /**
  * Removes the degree that has the pitch of `degree`, or adds `degree` if there is none. The root
  * is never removed. A pitch that `sourceScale` has is restored from it, with its label.
@@ -59,11 +72,7 @@ function addDraftDegree(draft: Draft, degree: Degree): Draft {
  * @throws DraftError if `draft` is full, or `degree` is at or past its period.
  */
 export function toggleDraftDegree(draft: Draft, degree: Degree, sourceScale: Scale | null): Draft {
-  const degreeIndex = findDegreeIndex(draft, degree.cents);
-  if (degreeIndex === 0) return draft;
-  if (degreeIndex > 0) {
-    return { ...draft, degrees: draft.degrees.filter((_, index) => index !== degreeIndex) };
-  }
+  if (findDegreeIndex(draft, degree.cents) >= 0) return removeDraftDegree(draft, degree.cents);
   const sourceDegree = sourceScale?.degrees.find(({ cents }) => isSamePitch(cents, degree.cents));
   return addDraftDegree(draft, sourceDegree ?? degree);
 }

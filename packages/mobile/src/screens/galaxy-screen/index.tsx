@@ -1,3 +1,55 @@
-export function GalaxyScreen(): null {
-  return null;
+import { INITIAL_CAMERA, ROOT_DEGREE, type Degree } from '@kleisma/core';
+import { useCallback, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+
+import { useLayoutSize } from '../../hooks/use-layout-size';
+import { useSetting, useUpdateSettings } from '../../hooks/use-studio';
+import { EditBanner } from './edit-banner';
+import { FieldControls } from './field-controls';
+import { FirstUseHint } from './first-use-hint';
+import { GalaxyField } from './galaxy-field';
+import { IntervalReadout } from './interval-readout';
+import { DraftTray } from './tray/draft-tray';
+import { useDotHighlight } from './use-dot-highlight';
+
+export function GalaxyScreen(): ReactElement {
+  const [viewport, handleLayout] = useLayoutSize();
+  const [touchedDegree, setTouchedDegree] = useState(ROOT_DEGREE);
+  const isHintDismissed = useSetting('isGalaxyHintDismissed');
+  const updateSettings = useUpdateSettings();
+  const camera = useSharedValue(INITIAL_CAMERA);
+  const highlight = useDotHighlight();
+
+  const showDegree = useCallback(
+    (degree: Degree) => {
+      setTouchedDegree(degree);
+      if (!isHintDismissed) updateSettings({ isGalaxyHintDismissed: true });
+    },
+    [isHintDismissed, updateSettings],
+  );
+
+  return (
+    <View className="flex-1">
+      <EditBanner />
+      <View className="flex-1 overflow-hidden" onLayout={handleLayout}>
+        {viewport && (
+          <GalaxyField
+            camera={camera}
+            viewport={viewport}
+            highlight={highlight}
+            touchedCents={touchedDegree.cents}
+            onTouchDegree={showDegree}
+          />
+        )}
+        {isHintDismissed ? (
+          <IntervalReadout degree={touchedDegree} />
+        ) : (
+          <FirstUseHint onDismiss={() => updateSettings({ isGalaxyHintDismissed: true })} />
+        )}
+        {viewport && <FieldControls camera={camera} viewport={viewport} />}
+      </View>
+      <DraftTray highlight={highlight} onTouchDegree={showDegree} />
+    </View>
+  );
 }

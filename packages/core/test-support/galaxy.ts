@@ -1,0 +1,22 @@
+import { createDraftFromScale, INTERVAL_DOTS, type Draft } from '../src';
+import { buildScale } from './builders';
+
+/** Returns the dot of a ratio such as '3/2'. */
+export function getIntervalDot(ratio: string) {
+  return INTERVAL_DOTS.find(({ degree }) => `${degree.ratioNum}/${degree.ratioDen}` === ratio)!;
+}
+
+/** Builds the draft of a new scale. `fields.pitches` omits the root. */
+export function buildDraft(fields?: Parameters<typeof buildScale>[0]): Draft {
+  return { ...createDraftFromScale(buildScale(fields)), sourceScaleId: null };
+}
+
+export const SEPTIMAL_SCALE = buildScale({
+  id: 'septimal',
+  name: 'Septimal',
+  pitches: [
+    [5, 4],
+    [3, 2],
+    [7, 4],
+  ],
+});
