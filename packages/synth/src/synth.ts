@@ -46,6 +46,10 @@ export function createSynth(
     return allocator.startNotes(sound, notes, time);
   }
 
+  function isActive(): boolean {
+    return allocator.getVoiceCount() > 0 || players.some((player) => player.getTransport());
+  }
+
   function setSound(newSound: Sound): void {
     sound = newSound;
     drone.setSound(sound);
@@ -119,13 +123,14 @@ export function createSynth(
     runCommand,
     processTick: (outputLatencySeconds) => {
       for (const player of players) player.advanceTo(context.currentTime - outputLatencySeconds);
+      if (isActive()) lastActiveTime = context.currentTime;
       allocator.removeEndedVoices();
       effects.removeSilentNodes();
-      const isPlaying = players.some((player) => player.getTransport());
-      if (isPlaying || allocator.getVoiceCount() > 0) lastActiveTime = context.currentTime;
     },
-    getIdleSeconds: () =>
-      Math.max(0, context.currentTime - lastActiveTime - effects.getTailSeconds()),
+    getIdleSeconds: () => {
+      const silenceTime = lastActiveTime + effects.getTailSeconds();
+      return isActive() ? 0 : Math.max(0, context.currentTime - silenceTime);
+    },
     preloadRooms: effects.preloadRooms,
   };
 }

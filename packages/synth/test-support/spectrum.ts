@@ -85,3 +85,12 @@ export function measureCentroidHz(samples: Float32Array, sampleRateHz: number) {
   const weightedSum = magnitudes.reduce((sum, magnitude, bin) => sum + magnitude * bin * binHz, 0);
   return weightedSum / magnitudes.reduce((sum, magnitude) => sum + magnitude, 0);
 }
+
+/** Returns those of `candidatesHz` whose amplitude in `samples` is above -40 dBFS. */
+export function listAudiblePartialsHz(
+  samples: Float32Array,
+  sampleRateHz: number,
+  candidatesHz: number[],
+) {
+  return candidatesHz.filter((hz) => measurePartial(samples, sampleRateHz, hz).amplitude > 0.01);
+}

@@ -36,6 +36,7 @@ export function createPlayer(
       stopPlayback();
       const startTime = context.currentTime + START_DELAY_SECONDS;
       playback = { transport: createTransport(context, { source, startTime, startNotes }), onStep };
+      playback.transport.scheduleUntil(context.currentTime + LOOK_AHEAD_SECONDS);
     },
     stopPlayback,
     getTransport: () => playback?.transport,
