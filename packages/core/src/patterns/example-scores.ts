@@ -19,16 +19,16 @@ export interface ExampleScore {
 }
 
 export const EXAMPLE_SCORES: Record<ExampleId, ExampleScore> = {
-  // Rises from the lower fifth, rests on the neutral third and descends, over a wahda rhythm.
+  // Rises from the lower fifth, rests on the neutral third and descends, over root and fifth.
   maqam: {
     scaleId: 'maqam-rast',
     tempoBpm: 96,
     mode: 'forward',
     stepLength: '1/8',
     melody: '0 . -3 -2 -1 0 1 2   . 1 2 3 4 . 5 4   4 5 6 7 . 6 5 4   3 2 3 1 2 1 0 .',
-    melodyOctave: 1,
-    velocities: [118, 84, 96, 112, 98, 86, 108, 90],
-    grid: '0 . . 4 . . 4 .',
+    melodyOctave: 0,
+    velocities: [118, 80, 92, 112, 96, 82, 108, 88],
+    grid: '0 . . . 4 . . .',
   },
   // The ascent omits Sa and Pa, and the cadence is Pa Re. The grid is the tanpura.
   raga: {
