@@ -22,6 +22,7 @@ interface StepFaceProps {
 /** Shows the step's number and, while it is on, its degree, octave and velocity. */
 export function StepFace({ stepNumber, step, appearance }: StepFaceProps): ReactElement {
   const degreeStyle = { color: appearance.degreeColor };
+  const isLabelWide = step.degree >= 10 && step.octave !== 0;
   return (
     <View
       className="flex-1 justify-between rounded-cell border border-transparent pb-1.5 pt-0.5"
@@ -33,11 +34,7 @@ export function StepFace({ stepNumber, step, appearance }: StepFaceProps): React
       {step.on && (
         <>
           <View className="flex-row justify-center">
-            <AppText
-              size={step.degree < 10 ? 'heading' : 'body'}
-              weight="semibold"
-              style={degreeStyle}
-            >
+            <AppText size={isLabelWide ? 'body' : 'heading'} weight="semibold" style={degreeStyle}>
               {step.degree}
             </AppText>
             {step.octave !== 0 && (

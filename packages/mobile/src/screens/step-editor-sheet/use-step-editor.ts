@@ -1,8 +1,7 @@
 import { getFrequencyHz, isStepPlayable, updateStep, type Step } from '@kleisma/core';
-import { useRef } from 'react';
 
 import { useAudition } from '../../hooks/use-audition';
-import { useEditPattern, usePattern } from '../../hooks/use-pattern';
+import { useDragEdit, useEditPattern, usePattern } from '../../hooks/use-pattern';
 import { useActivePitchContext } from '../../hooks/use-pitch-context';
 
 interface StepEditor {
@@ -19,7 +18,7 @@ export function useStepEditor(stepIndex: number): StepEditor {
   const auditionNote = useAudition();
   const context = useActivePitchContext();
   const step = usePattern((pattern) => pattern.steps[stepIndex]);
-  const dragIdRef = useRef<symbol | null>(null);
+  const { applyDragEdit, endDragEdit } = useDragEdit();
 
   function auditionStep(changedStep: Step): void {
     if (!isStepPlayable(changedStep, context.scale.degrees.length)) return;
@@ -33,13 +32,12 @@ export function useStepEditor(stepIndex: number): StepEditor {
   }
 
   function dragVelocity(velocity: number): void {
-    dragIdRef.current ??= Symbol('velocity drag');
-    editPattern((pattern) => updateStep(pattern, stepIndex, { velocity }), dragIdRef.current);
+    applyDragEdit((pattern) => updateStep(pattern, stepIndex, { velocity }));
   }
 
   function endVelocityDrag(velocity: number): void {
     dragVelocity(velocity);
-    dragIdRef.current = null;
+    endDragEdit();
     auditionStep({ ...step, velocity });
   }
 
