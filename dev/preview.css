@@ -13,3 +13,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* A phone's multiline text field grows with its text. */
+textarea {
+  field-sizing: content;
+}

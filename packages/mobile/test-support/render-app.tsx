@@ -19,14 +19,19 @@ export async function emitLayoutEvents() {
   await act(async () => views.forEach((view) => view.props.onLayout(event)));
 }
 
-/** Renders the whole app with fake timers, and waits until it has loaded. */
-export async function renderApp(services = createTestServices()) {
+/** Renders the whole app with fake timers. */
+export function mountApp(services) {
   jest.useFakeTimers();
   render(
     <SafeAreaProvider initialMetrics={SAFE_AREA_METRICS}>
       <App services={services} />
     </SafeAreaProvider>,
   );
+}
+
+/** Mounts the app and waits until it has loaded. */
+export async function renderApp(services = createTestServices()) {
+  mountApp(services);
   await screen.findByRole('tab', { name: 'Galaxy' });
   await emitLayoutEvents();
   return services;

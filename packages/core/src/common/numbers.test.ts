@@ -6,6 +6,8 @@ test.each([
   [' 440 ', 440],
   ['350.', 350],
   ['-,5', -0.5],
+  ['\u0664\u0664\u0660\u066b\u0665', 440.5],
+  ['\u06f4\u06f3\u06f2', 432],
 ])('parseDecimal reads %j as %d', (text, expectedValue) => {
   expect(parseDecimal(text)).toBe(expectedValue);
 });

@@ -32,8 +32,16 @@ export function listIndices(length: number): number[] {
 
 const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 
+/** Replaces the Arabic and Persian digits and separator, which those regions' keypads type. */
+export function convertToLatinDigits(text: string): string {
+  // Both digit blocks start at a multiple of 16.
+  return text
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/\u066b/g, '.');
+}
+
 /** Parses a number with a decimal point or a decimal comma. Returns `null` for any other text. */
 export function parseDecimal(text: string): number | null {
-  const trimmedText = text.trim();
+  const trimmedText = convertToLatinDigits(text).trim();
   return DECIMAL_PATTERN.test(trimmedText) ? Number(trimmedText.replace(',', '.')) : null;
 }

@@ -1,10 +1,13 @@
-import type { ReactElement } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import type { ComponentPropsWithRef, ReactElement } from 'react';
+import { TextInput } from 'react-native';
 
 import { COLORS, MAX_FONT_SCALE } from '../theme/tokens';
 
 /** A TextInput in the app's font and colours, without a container. */
-export function AppTextInput({ className = '', ...inputProps }: TextInputProps): ReactElement {
+export function AppTextInput({
+  className = '',
+  ...inputProps
+}: ComponentPropsWithRef<typeof TextInput>): ReactElement {
   return (
     <TextInput
       autoCorrect={false}

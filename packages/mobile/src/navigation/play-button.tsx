@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Svg, { Path } from 'react-native-svg';
 
 import { Touchable } from '../components/touchable';
+import { useEmptyPatternHint } from '../hooks/use-empty-pattern-hint';
 import { usePlayback } from '../hooks/use-playback';
 import { isSoundingUnattended } from '../stores/playback-store';
 import { COLORS } from '../theme/tokens';
@@ -17,6 +18,7 @@ export function PlayButton(): ReactElement {
   const isSounding = usePlayback(isSoundingUnattended);
   const startSequence = usePlayback((state) => state.startSequence);
   const stopAll = usePlayback((state) => state.stopAll);
+  useEmptyPatternHint();
   return (
     <Touchable
       aria-label={isSounding ? t('actions.stop') : t('header.play')}
