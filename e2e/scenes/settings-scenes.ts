@@ -42,6 +42,18 @@ function createRestoreScene(name: string, backupFields: StudioFields, storedData
   });
 }
 
+function createGuideScene(name: string, chapterName: string, topicIndex: number) {
+  return createSettingsScene({
+    name,
+    prepareState: async (page) => {
+      await getButton(page, 'Guide').tap();
+      await getControl(page, 'radio', chapterName).tap();
+      const drawing = page.getByRole('img').nth(topicIndex);
+      await drawing.evaluate((node) => node.parentElement.scrollIntoView());
+    },
+  });
+}
+
 export const SETTINGS_SCENES: Scene[] = [
   createSettingsScene({ name: 'settings-top' }),
   createSettingsScene({
@@ -85,6 +97,16 @@ export const SETTINGS_SCENES: Scene[] = [
     name: 'settings-credits',
     prepareState: (page) => getButton(page, 'Credits').tap(),
   }),
+  createGuideScene('guide-cents', 'Basics', 0),
+  createGuideScene('guide-ratios', 'Basics', 1),
+  createGuideScene('guide-tunings', 'Basics', 2),
+  createGuideScene('guide-galaxy', 'Tabs', 0),
+  createGuideScene('guide-sequencer', 'Tabs', 2),
+  createGuideScene('guide-library', 'Tabs', 4),
+  createGuideScene('guide-midi', 'MIDI', 0),
+  createGuideScene('guide-midi-layouts', 'MIDI', 1),
+  createGuideScene('guide-no-sound', 'Help', 0),
+  createGuideScene('guide-multi-touch', 'Help', 1),
   createSettingsScene({
     name: 'storage-write-failed',
     prepareState: async (page) => {
