@@ -48,6 +48,14 @@ test('a file over 1 MB is refused before it is read', async () => {
   expect(readBytes).not.toHaveBeenCalled();
 });
 
+test('a file over 1 MB whose reported size is 0 is refused', async () => {
+  const file = buildPickedFile('a.scl', Buffer.alloc(1024 * 1024 + 1, '\n'));
+
+  const { error } = await readFile({ ...file, sizeBytes: 0 });
+
+  expect(error.code).toBe('fileTooLarge');
+});
+
 test('a failed read is a refusal', async () => {
   const readBytes = () => Promise.reject(new Error('EACCES'));
 

@@ -29,16 +29,20 @@ export interface ParsedTuningFile {
 
 export type TuningFileReadResult = ParsedTuningFile | RefusedTuningFile;
 
+function assertFileSize(sizeBytes: number): void {
+  if (sizeBytes <= MAX_FILE_BYTES) return;
+  const message = `sizeBytes must be at most ${MAX_FILE_BYTES}, received ${sizeBytes}`;
+  throw new TuningFileError('fileTooLarge', message);
+}
+
 async function readText({ sizeBytes, readBytes }: TuningFileSource): Promise<string> {
-  if (sizeBytes > MAX_FILE_BYTES) {
-    const message = `sizeBytes must be at most ${MAX_FILE_BYTES}, received ${sizeBytes}`;
-    throw new TuningFileError('fileTooLarge', message);
-  }
-  try {
-    return new TextDecoder().decode(await readBytes());
-  } catch (error) {
+  assertFileSize(sizeBytes);
+  const bytes = await readBytes().catch((error: unknown) => {
     throw new TuningFileError('readFailed', `readBytes rejected with ${String(error)}`);
-  }
+  });
+  // An Android document provider reports 0 for a size that it does not know.
+  assertFileSize(bytes.length);
+  return new TextDecoder().decode(bytes);
 }
 
 function parseTuningFile(fileName: string, text: string, fallbackName: string): ParsedTuningFile {

@@ -1,20 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AppText } from '../../components/app-text';
 import { Button } from '../../components/button';
+import { Icon } from '../../components/icon';
 import { Sheet } from '../../components/sheet';
 
 export function EmptyExportSheet(): ReactElement {
   const { t } = useTranslation('export', { keyPrefix: 'empty' });
   const navigation = useNavigation();
+  const header = (
+    <View className="items-center gap-3 pt-3">
+      <View className="h-14 w-14 items-center justify-center rounded-full bg-controlBackground">
+        <Icon name="music" size={22} color="detailText" />
+      </View>
+      <AppText role="heading" size="heading" weight="semibold">
+        {t('title')}
+      </AppText>
+    </View>
+  );
   const footer = (
     <Button size="large" variant="primary" label={t('action')} onPress={navigation.goBack} />
   );
   return (
-    <Sheet title={t('title')} footer={footer}>
-      <AppText color="detailText">{t('message')}</AppText>
+    <Sheet title={t('title')} header={header} footer={footer}>
+      <AppText color="detailText" className="pb-2 text-center">
+        {t('message')}
+      </AppText>
     </Sheet>
   );
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/app-text';
 import { Icon } from '../../components/icon';
 import { PitchCircle } from '../../components/pitch-circle';
-import { i18n } from '../../locales/i18n';
+import { formatOutcomeStatus, listOutcomeDetails } from './outcome-text';
 
 const STATUS_ICONS = {
   refused: { name: 'x-circle', color: 'danger' },
@@ -14,28 +14,9 @@ const STATUS_ICONS = {
   added: { name: 'check-circle', color: 'success' },
 } as const;
 
-function formatStatus(outcome: ImportOutcome): string {
-  if (outcome.status === 'refused') return i18n.t('tuningFiles:import.outcomes.refused');
-  return i18n.t(`tuningFiles:import.outcomes.${outcome.status}`, {
-    name: outcome.scale.name,
-    noteCount: i18n.t('noteCount', { count: outcome.scale.degrees.length }),
-  });
-}
-
-/** Returns why the file was refused or how it was adjusted, or `null` if it was neither. */
-function formatReason(outcome: ImportOutcome): string | null {
-  if (outcome.status === 'refused') {
-    return i18n.t(`tuningFiles:errors.${outcome.error.code}`, outcome.error.values);
-  }
-  if (outcome.status !== 'adjusted') return null;
-  return outcome.adjustments
-    .map(({ code, count }) => i18n.t(`tuningFiles:adjustments.${code}`, { count }))
-    .join(' ');
-}
-
 export function OutcomeRow({ outcome }: { outcome: ImportOutcome }): ReactElement {
   const statusIcon = STATUS_ICONS[outcome.status];
-  const reason = formatReason(outcome);
+  const details = listOutcomeDetails(outcome);
   return (
     <View
       accessible
@@ -53,12 +34,12 @@ export function OutcomeRow({ outcome }: { outcome: ImportOutcome }): ReactElemen
         <AppText weight="medium" numberOfLines={1} ellipsizeMode="middle">
           {outcome.fileName}
         </AppText>
-        <AppText size="detail" color={reason === null ? 'detailText' : statusIcon.color}>
-          {formatStatus(outcome)}
+        <AppText size="detail" color={outcome.status === 'added' ? 'detailText' : statusIcon.color}>
+          {formatOutcomeStatus(outcome)}
         </AppText>
-        {reason !== null && (
+        {details.length > 0 && (
           <AppText size="detail" color="detailText">
-            {reason}
+            {details.join(' ')}
           </AppText>
         )}
       </View>

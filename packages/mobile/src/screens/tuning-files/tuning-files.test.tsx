@@ -1,10 +1,11 @@
-import { listIndices } from '@kleisma/core';
+import { listIndices, TuningFileError } from '@kleisma/core';
 import { buildScale } from '@kleisma/core/test-support/builders';
 import { buildPickedFile, createNumberedScalaText } from '@kleisma/core/test-support/tuning-files';
 import { act, screen } from '@testing-library/react-native';
 
 import { pressControl, renderApp } from '../../../test-support/render-app';
 import { createTestServices } from '../../../test-support/test-services';
+import { listOutcomeDetails } from './outcome-text';
 
 const BROKEN_FILE = buildPickedFile('broken.scl', 't\n2\nfifth\n2/1');
 
@@ -56,6 +57,29 @@ describe('import', () => {
     expect(
       screen.getByText('1 pitch was moved into the period. 1 repeated pitch was left out.'),
     ).toBeOnTheScreen();
+  });
+
+  test('a numbered name is shown', async () => {
+    await importFiles([
+      buildPickedFile('a.scl'),
+      buildPickedFile('a.ascl', createNumberedScalaText(0)),
+    ]);
+
+    expect(screen.getByText('Its name in My Scales is “a 2”.')).toBeOnTheScreen();
+  });
+
+  test('a duplicate shows the scale that has its content', async () => {
+    await importFiles([buildPickedFile('a.scl'), buildPickedFile('b.scl')]);
+
+    expect(screen.getByText('Already in My Scales as “a”.')).toBeOnTheScreen();
+  });
+
+  test('a refusal at the scale limit states the limit', () => {
+    const error = new TuningFileError('tooManyScales', '', { maxScaleCount: 10_000 });
+
+    const [detail] = listOutcomeDetails({ status: 'refused', fileName: 'a.scl', error });
+
+    expect(detail).toMatch(/^My Scales holds up to 10,000 scales/);
   });
 
   test('a long summary can be filtered by outcome', async () => {
