@@ -60,11 +60,3 @@ export function compileLayer(
   if (layer === 'grid') return compileGrid(pattern, context);
   return compileSteps(pattern, context).map((note) => (note ? [note] : []));
 }
-
-/** Returns whether neither layer of `pattern` has a note in `context`. */
-export function isPatternSilent(pattern: Pattern, context: PitchContext): boolean {
-  return (
-    compileSteps(pattern, context).every((note) => note === null) &&
-    compileGrid(pattern, context).every((notes) => notes.length === 0)
-  );
-}

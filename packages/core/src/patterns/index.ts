@@ -1,3 +1,4 @@
+export * from './active-sequence';
 export * from './compile-sequence';
 export * from './create-pattern';
 export * from './example-patterns';

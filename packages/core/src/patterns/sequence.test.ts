@@ -7,6 +7,7 @@ import {
   getPatternStepIndex,
   getStepDurationSeconds,
   getStepNotes,
+  isSequenceSilent,
 } from './sequence';
 
 const CONTEXT = { scale: getBuiltInScale('12-tet-chromatic'), tuningId: '12tet', rootHz: 440 };
@@ -94,4 +95,13 @@ test.each([
   ['1/32', 1 / 16],
 ])('a %s step lasts %f seconds at 120 BPM', (stepLength, expectedSeconds) => {
   expect(getStepDurationSeconds(buildSequence({ stepLength }))).toBeCloseTo(expectedSeconds, 9);
+});
+
+test.each([
+  [true, 'no notes', {}],
+  [true, 'only notes beyond the scale', { notes: [12], cells: [[12, 0]] }],
+  [false, 'a step', { notes: [0] }],
+  [false, 'a grid cell', { cells: [[0, 0]] }],
+])('isSequenceSilent is %s for a pattern with %s', (isSilent, _, patternFields) => {
+  expect(isSequenceSilent(buildSequence(patternFields))).toBe(isSilent);
 });

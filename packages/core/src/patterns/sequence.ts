@@ -74,3 +74,8 @@ export function getStepNotes(sequence: Sequence, stepIndex: number): readonly Se
 export function getStepDurationSeconds(sequence: Sequence): number {
   return 60 / sequence.tempoBpm / STEPS_PER_BEAT[sequence.stepLength];
 }
+
+/** Returns whether neither layer has a note. */
+export function isSequenceSilent({ steps, gridColumns }: Sequence): boolean {
+  return steps.every((note) => note === null) && gridColumns.every((notes) => notes.length === 0);
+}

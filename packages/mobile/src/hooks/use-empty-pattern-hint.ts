@@ -1,9 +1,4 @@
-import {
-  createPitchContext,
-  getActivePattern,
-  getActiveScale,
-  isPatternSilent,
-} from '@kleisma/core';
+import { compileActiveSequence, isSequenceSilent } from '@kleisma/core';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,8 +15,7 @@ export function useEmptyPatternHint(): void {
 
   useEffect(() => {
     if (!isSequencePlaying) return;
-    const data = studioStore.getState();
-    const context = createPitchContext(getActiveScale(data), data.settings);
-    if (isPatternSilent(getActivePattern(data), context)) showToast(t('emptyPatternHint'));
+    const sequence = compileActiveSequence(studioStore.getState());
+    if (isSequenceSilent(sequence)) showToast(t('emptyPatternHint'));
   }, [isSequencePlaying, showToast, studioStore, t]);
 }

@@ -1,11 +1,4 @@
-import {
-  compileSequence,
-  createPitchContext,
-  getActivePattern,
-  getActiveScale,
-  type Sequence,
-  type StudioData,
-} from '@kleisma/core';
+import { compileActiveSequence, type Sequence } from '@kleisma/core';
 import { useEffect } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
@@ -13,11 +6,6 @@ import { useServices, useStores } from './app-context';
 
 /** The playhead's position while the transport is stopped. */
 export const STOPPED_POSITION = -1;
-
-function compileActiveSequence(data: StudioData): Sequence {
-  const context = createPitchContext(getActiveScale(data), data.settings);
-  return compileSequence(getActivePattern(data), context, data.settings.tempo);
-}
 
 /**
  * Returns the step or column that is sounding, as a shared value, so that it moves without a

@@ -1,10 +1,4 @@
-import {
-  compileLayer,
-  isPatternSilent,
-  listIndices,
-  type Pattern,
-  type Scale,
-} from '@kleisma/core';
+import { compileLayer, listIndices, type Pattern, type Scale } from '@kleisma/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -26,7 +20,7 @@ export function PatternThumbnail({ pattern, scale }: PatternThumbnailProps): Rea
   );
   return (
     <View className="h-12 w-20 items-center justify-center rounded-cell border border-divider bg-screenBackground">
-      {isPatternSilent(pattern, context) ? (
+      {columns.every((notes) => notes.length === 0) ? (
         <Icon name="music" size={16} color="captionText" />
       ) : (
         <NotePlot columns={columns} width={68} height={36} noteHeight={2.5} />
