@@ -34,11 +34,14 @@ export const PadAxis = memo(function PadAxis({
   const value = useFxValue(parameter);
   const fraction = convertFxValueToFraction(parameter, value);
   const parameterName = t(`parameters.${parameter}`);
+  const percent = Math.round(fraction * PERCENT_RANGE.max);
+  const valueText = formatFxValue(parameter, value);
   const adjustableProps = getAdjustableProps({
     label: t('axisLabel', { padName: t(`pads.${padId}`), parameterName }),
-    value: Math.round(fraction * PERCENT_RANGE.max),
+    value: percent,
     range: PERCENT_RANGE,
-    valueText: formatFxValue(parameter, value),
+    // A room's name covers several adjustments, so the percentage is spoken with it.
+    valueText: parameter === 'reverbSize' ? t('roomSize', { room: valueText, percent }) : valueText,
     onAdjust: (direction) => {
       const nextFraction = fraction + direction * ADJUSTMENT_FRACTION;
       updateFx({ [parameter]: convertFractionToFxValue(parameter, nextFraction) });

@@ -1,0 +1,48 @@
+import { buildScale } from '@kleisma/core/test-support/builders';
+import { act } from '@testing-library/react-native';
+
+import { sendPointerEvent } from './pointers';
+import { pressControl, renderApp } from './render-app';
+import { createTestServices } from './test-services';
+
+/** With the root at 200 Hz, its degrees sound at 200, 250 and 300 Hz. */
+const TRIAD_SCALE = buildScale({
+  pitches: [
+    [5, 4],
+    [3, 2],
+  ],
+  isFixedTuning: true,
+});
+
+export async function renderKeyboard(settings = {}, scale = TRIAD_SCALE) {
+  const storedData = {
+    scales: [scale],
+    settings: { activeScaleId: scale.id, rootHz: 200, sound: 'sine', ...settings },
+  };
+  const services = await renderApp(createTestServices(storedData));
+  act(() => services.audioEngine.emitEvent({ type: 'ready' }));
+  await pressControl('tab', 'Keyboard');
+  return services;
+}
+
+/** Sends a pointer event to a key in the middle band of a three-degree scale. */
+export function sendKeyEvent(eventType, degreeIndex, pointerId = 0) {
+  return sendPointerEvent('keys', eventType, { id: pointerId, x: 65 + 130 * degreeIndex, y: 220 });
+}
+
+export async function latchKey(degreeIndex) {
+  await pressControl('switch', 'Hold');
+  await sendKeyEvent('down', degreeIndex);
+  await sendKeyEvent('up', degreeIndex);
+}
+
+/** Returns the latest frequency, to 0.01 Hz, of each live voice that has had no `noteOff`. */
+export function listHeldFrequenciesHz(audioEngine) {
+  const frequencyByVoiceId = new Map();
+  for (const { methodName, args } of audioEngine.calls) {
+    if (methodName === 'noteOn') frequencyByVoiceId.set(args[2], args[0]);
+    if (methodName === 'glideTo') frequencyByVoiceId.set(args[0], args[1]);
+    if (methodName === 'noteOff') frequencyByVoiceId.delete(args[0]);
+  }
+  return [...frequencyByVoiceId.values()].map((frequencyHz) => Number(frequencyHz.toFixed(2)));
+}
