@@ -1,8 +1,7 @@
 import type { Settings } from '@kleisma/core';
-import type { Page } from '@playwright/test';
 
 import { getButton, getControl } from '../support/app';
-import { getFxPad, latchKeys, typeRoot } from '../support/keyboard';
+import { getFxPad, latchKeys, openFxDrawer, typeRoot } from '../support/keyboard';
 import { createTouchscreen, getElementPoint } from '../support/touch';
 import { STORED_DATA_BY_DEGREE_COUNT, type Scene } from './scene';
 
@@ -32,12 +31,6 @@ function createScene(
   return { name: `keyboard-${name}`, tabName: 'Keyboard', storedData: { settings }, prepareState };
 }
 
-async function openFxDrawer(page: Page) {
-  await getButton(page, 'FX').tap();
-  // A trial tap waits until the drawer has stopped moving.
-  await getFxPad(page, 'Filter').tap({ trial: true });
-}
-
 export const INSTRUMENT_SCENES: Scene[] = [
   ...Object.entries(STORED_DATA_BY_DEGREE_COUNT).map(([degreeCount, storedData]) => ({
     name: `keyboard-${degreeCount}-degrees`,
@@ -61,6 +54,7 @@ export const INSTRUMENT_SCENES: Scene[] = [
     glideOn: true,
     glideMs: 1000,
   }),
+  createScene('inaudible-keys', { rootHz: 1760, octaveShift: 3 }),
   createScene('octave-count', {}, (page) => getButton(page, '3 octaves').tap()),
   createScene('root', {}, (page) => getButton(page, /^Root, /).tap()),
   createScene('root-between-notes', {}, (page) => typeRoot(page, '22,5')),

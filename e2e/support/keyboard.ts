@@ -1,6 +1,17 @@
+import type { StudioFields } from '@kleisma/core/test-support/builders';
 import type { Page } from '@playwright/test';
 
-import { getButton, getControl } from './app';
+import { getButton, getControl, openApp, openTab } from './app';
+import { installAudioProbe } from './audio-probe';
+
+/** Opens the app on the Keyboard, and returns an audio probe once the synth is ready. */
+export async function openKeyboard(page: Page, storedData?: StudioFields) {
+  const probe = await installAudioProbe(page);
+  await openApp(page, storedData);
+  await openTab(page, 'Keyboard');
+  await probe.waitUntilReady();
+  return probe;
+}
 
 /** `octaveText` is signed as on screen: '0', '+1' or '−1'. */
 export function getKey(page: Page, degreeIndex: number, octaveText = '0') {
@@ -10,6 +21,12 @@ export function getKey(page: Page, degreeIndex: number, octaveText = '0') {
 
 export function getFxPad(page: Page, padName: string) {
   return getControl(page, 'group', padName);
+}
+
+export async function openFxDrawer(page: Page) {
+  await getButton(page, /^FX/).tap();
+  // A trial tap waits until the drawer has stopped moving.
+  await getButton(page, 'Reset FX').tap({ trial: true });
 }
 
 /** Opens the Root sheet from the Keyboard and replaces the text of its field. */

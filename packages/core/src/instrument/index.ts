@@ -1,4 +1,5 @@
 export * from './fx-pads';
+export * from './instrument-limits';
 export * from './key-layout';
 export * from './live-voice-driver';
 export * from './note-state';

@@ -82,6 +82,12 @@ describe('with glide', () => {
     expect(calls).toEqual(['noteOn voice-2 200', 'glideTo voice-2 300 120']);
   });
 
+  test('a note after an unplayable one starts at its own pitch', () => {
+    syncVoices([{ ...ROOT_NOTE, key: { degreeIndex: 0, octaveOffset: 7 } }], GLIDE_OPTIONS);
+
+    expect(syncVoices([FIFTH_NOTE], GLIDE_OPTIONS)).toEqual(['noteOn voice-1 300']);
+  });
+
   test('a note after a latched one has its own attack', () => {
     syncVoices([{ ...ROOT_NOTE, isLatched: true }], GLIDE_OPTIONS);
 

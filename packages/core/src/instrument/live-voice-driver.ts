@@ -1,8 +1,9 @@
 import type { AudioEngine } from '../audio/audio-engine';
 import { DEFAULT_VELOCITY } from '../patterns/pattern-constants';
 import type { SoundId } from '../settings/settings-constants';
-import { getFrequencyHz, type PitchContext } from '../tuning/pitch-context';
+import type { PitchContext } from '../tuning/pitch-context';
 import type { HeldNote } from './note-state';
+import { getKeyFrequencyHz, isKeyPlayable } from './scale-key';
 
 /** The time in which a sounding note follows a change of root or tuning. */
 const RETUNE_MS = 30;
@@ -23,10 +24,6 @@ interface LiveVoice {
   sound: SoundId;
 }
 
-function getNoteFrequencyHz({ key }: HeldNote, context: PitchContext): number {
-  return getFrequencyHz(context, key.degreeIndex, key.octaveOffset);
-}
-
 /** Sends the engine calls that make its live voices match a list of notes. */
 export class LiveVoiceDriver {
   private readonly engine: LiveNoteEngine;
@@ -41,7 +38,9 @@ export class LiveVoiceDriver {
     this.voiceIdPrefix = voiceIdPrefix;
   }
 
-  syncVoices(notes: readonly HeldNote[], options: LiveVoiceOptions): void {
+  syncVoices(soundingNotes: readonly HeldNote[], options: LiveVoiceOptions): void {
+    // A glide from an unplayable pitch would start no voice and silence the next note too.
+    const notes = soundingNotes.filter((note) => isKeyPlayable(options.context, note.key));
     if (options.glideMs !== null && this.isLegatoChange(notes)) {
       this.voices = [this.glideVoice(this.voices[0], notes[0], options.context, options.glideMs)];
     } else {
@@ -77,7 +76,7 @@ export class LiveVoiceDriver {
   private startVoice(note: HeldNote, { context, sound, glideMs }: LiveVoiceOptions): LiveVoice {
     this.startedVoiceCount += 1;
     const voiceId = `${this.voiceIdPrefix}-${this.startedVoiceCount}`;
-    const frequencyHz = getNoteFrequencyHz(note, context);
+    const frequencyHz = getKeyFrequencyHz(context, note.key);
     if (glideMs === null || this.previousFrequencyHz === null) {
       this.engine.noteOn(frequencyHz, DEFAULT_VELOCITY, voiceId);
     } else {
@@ -93,7 +92,7 @@ export class LiveVoiceDriver {
     context: PitchContext,
     glideMs: number,
   ): LiveVoice {
-    const frequencyHz = getNoteFrequencyHz(note, context);
+    const frequencyHz = getKeyFrequencyHz(context, note.key);
     if (frequencyHz !== voice.frequencyHz) this.engine.glideTo(voice.voiceId, frequencyHz, glideMs);
     return { ...voice, note, frequencyHz };
   }

@@ -1,6 +1,5 @@
+import { MAX_LIVE_NOTE_COUNT } from './instrument-limits';
 import { isSameKey, type ScaleKey } from './scale-key';
-
-const MAX_HELD_NOTE_COUNT = 8;
 
 export interface HeldNote {
   /** Differs between two presses of the same key. */
@@ -63,7 +62,7 @@ function startNote(state: NoteState, key: ScaleKey | null, mode: PlayMode): Note
   const newNote = { noteId: state.nextNoteId, key, isLatched: false };
   return {
     ...state,
-    notes: [...notes, newNote].slice(-MAX_HELD_NOTE_COUNT),
+    notes: [...notes, newNote].slice(-MAX_LIVE_NOTE_COUNT),
     nextNoteId: state.nextNoteId + 1,
   };
 }

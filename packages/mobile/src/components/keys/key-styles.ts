@@ -78,7 +78,10 @@ const COMPACT_STYLES = createKeyStyles({
   borderRadius: RADII.cell,
 });
 
-export const SOUNDING_STYLES = StyleSheet.create({ text: { color: COLORS.onAccent, opacity: 1 } });
+export const STATE_STYLES = StyleSheet.create({
+  soundingText: { color: COLORS.onAccent, opacity: 1 },
+  unplayableKey: { opacity: 0.35 },
+});
 
 /** Returns the largest labels that fit a cell, and how far the system may enlarge them. */
 export function getKeyVariant(

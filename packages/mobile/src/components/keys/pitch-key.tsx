@@ -7,10 +7,11 @@ import { useIsKeySounding } from '../../hooks/use-live-notes';
 import type { LiveNotes } from '../../stores/live-notes';
 import { getPitchColor } from '../../theme/pitch-color';
 import { getActivationProps } from '../accessibility-props';
-import { getKeySurfaceStyle, getKeyVariant, SOUNDING_STYLES } from './key-styles';
+import { getKeySurfaceStyle, getKeyVariant, STATE_STYLES } from './key-styles';
 
 interface PitchKeyProps {
   scaleKey: ScaleKey;
+  isPlayable: boolean;
   cents: number;
   /** The accessible name. */
   label: string;
@@ -24,6 +25,7 @@ interface PitchKeyProps {
 /** One key. The key's size determines its text size, so it uses Text in place of AppText. */
 export function PitchKey({
   scaleKey,
+  isPlayable,
   cents,
   label,
   noteName,
@@ -33,15 +35,20 @@ export function PitchKey({
 }: PitchKeyProps): ReactElement {
   const isSounding = useIsKeySounding(liveNotes, scaleKey);
   const { styles, isTall, maxFontScale } = getKeyVariant(cellWidth, cellHeight);
-  const degreeStyle = [styles.degree, isSounding && SOUNDING_STYLES.text];
-  const captionStyle = [styles.caption, isSounding && SOUNDING_STYLES.text];
+  const degreeStyle = [styles.degree, isSounding && STATE_STYLES.soundingText];
+  const captionStyle = [styles.caption, isSounding && STATE_STYLES.soundingText];
 
   return (
     <View
       role="button"
       aria-label={label}
+      aria-disabled={!isPlayable}
       accessibilityState={{ selected: isSounding }}
-      style={[styles.key, getKeySurfaceStyle(cents, cellWidth, cellHeight, isSounding)]}
+      style={[
+        styles.key,
+        getKeySurfaceStyle(cents, cellWidth, cellHeight, isSounding),
+        !isPlayable && STATE_STYLES.unplayableKey,
+      ]}
       {...getActivationProps(() => liveNotes.tapKey(scaleKey))}
     >
       {noteName !== null && isTall && (

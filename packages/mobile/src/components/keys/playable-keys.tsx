@@ -1,4 +1,11 @@
-import { findKeyAtPoint, getKeyRowTop, type KeyGrid, type PitchContext } from '@kleisma/core';
+import {
+  findKeyAtPoint,
+  getKeyRowTop,
+  isKeyPlayable,
+  type KeyGrid,
+  type PitchContext,
+  type ScaleKey,
+} from '@kleisma/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -15,10 +22,15 @@ interface PlayableKeysProps {
 
 /** Draws the keys of `grid` and plays the ones under each pointer. */
 export function PlayableKeys({ context, grid, liveNotes }: PlayableKeysProps): ReactElement {
+  function findPlayableKey(x: number, y: number): ScaleKey | null {
+    const key = findKeyAtPoint(grid, x, y);
+    return key !== null && isKeyPlayable(context, key) ? key : null;
+  }
+
   const gesture = usePointerTracking(
     {
-      onPointerDown: ({ id, x, y }) => liveNotes.pressKey(id, findKeyAtPoint(grid, x, y)),
-      onPointerMove: ({ id, x, y }) => liveNotes.slideToKey(id, findKeyAtPoint(grid, x, y)),
+      onPointerDown: ({ id, x, y }) => liveNotes.pressKey(id, findPlayableKey(x, y)),
+      onPointerMove: ({ id, x, y }) => liveNotes.slideToKey(id, findPlayableKey(x, y)),
       onPointerUp: ({ id }) => liveNotes.liftPointer(id),
       onPointersEnd: liveNotes.cancelPointers,
     },

@@ -1,6 +1,7 @@
 import {
   getFrequencyHz,
   getSoundingCents,
+  isKeyPlayable,
   listIndices,
   type KeyRow,
   type PitchContext,
@@ -36,11 +37,13 @@ export const RowKeys = memo(function RowKeys({
 
   return listIndices(keyCount).map((columnIndex) => {
     const degreeIndex = firstDegreeIndex + columnIndex;
+    const scaleKey = { degreeIndex, octaveOffset };
     const cents = getSoundingCents(context, degreeIndex);
     return (
       <PitchKey
         key={degreeIndex}
-        scaleKey={{ degreeIndex, octaveOffset }}
+        scaleKey={scaleKey}
+        isPlayable={isKeyPlayable(context, scaleKey)}
         cents={cents}
         label={t('keyLabel', { degreeIndex, cents: formatCents(cents), octave })}
         noteName={degreeIndex === 0 ? rootNoteName : null}

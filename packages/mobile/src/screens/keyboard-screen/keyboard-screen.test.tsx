@@ -35,6 +35,15 @@ describe('playing', () => {
     expect(listLitKeys().map((key) => key.props['aria-label'])).toEqual([FIFTH_LABEL]);
   });
 
+  test('a key above 20 kHz is disabled', async () => {
+    await renderKeyboard({ rootHz: 2000, octaveShift: 3 });
+
+    await sendKeyEvent('down', 2);
+
+    expect(screen.getByLabelText('Degree 2, 702.0 cents, octave +3')).toBeDisabled();
+    expect(listLitKeys()).toHaveLength(0);
+  });
+
   test('the octave shift moves the keys by the period', async () => {
     const { audioEngine } = await renderKeyboard({ rootHz: 100 }, buildScale({ period: [3, 1] }));
 
