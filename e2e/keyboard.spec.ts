@@ -3,8 +3,9 @@ import type { Page } from '@playwright/test';
 
 import { getButton, getControl, getHeader, openTab } from './support/app';
 import { DRY_SINE_SETTINGS } from './support/audio-probe';
-import { getFxPad, getKey, latchKeys, openFxDrawer, openKeyboard } from './support/keyboard';
+import { getFxPad, getKey, latchKeys, openFxDrawer } from './support/keyboard';
 import { activateBuiltInScale } from './support/library';
+import { openKeyboard } from './support/open-keyboard';
 import { expect, test } from './support/test';
 import { createTouchscreen, getElementPoint } from './support/touch';
 

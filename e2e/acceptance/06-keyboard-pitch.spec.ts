@@ -1,6 +1,7 @@
 import { getButton, getControl, openTab } from '../support/app';
-import { getKey, openKeyboard, typeRoot } from '../support/keyboard';
+import { getKey, typeRoot } from '../support/keyboard';
 import { activateBuiltInScale } from '../support/library';
+import { openKeyboard } from '../support/open-keyboard';
 import { expect, test } from '../support/test';
 import { createTouchscreen, getElementPoint } from '../support/touch';
 

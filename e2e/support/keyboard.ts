@@ -1,17 +1,6 @@
-import type { StudioFields } from '@kleisma/core/test-support/builders';
 import type { Page } from '@playwright/test';
 
-import { getButton, getControl, openApp, openTab } from './app';
-import { installAudioProbe } from './audio-probe';
-
-/** Opens the app on the Keyboard, and returns an audio probe once the synth is ready. */
-export async function openKeyboard(page: Page, storedData?: StudioFields) {
-  const probe = await installAudioProbe(page);
-  await openApp(page, storedData);
-  await openTab(page, 'Keyboard');
-  await probe.waitUntilReady();
-  return probe;
-}
+import { getButton, getControl } from './app';
 
 /** `octaveText` is signed as on screen: '0', '+1' or '−1'. */
 export function getKey(page: Page, degreeIndex: number, octaveText = '0') {
