@@ -25,7 +25,6 @@ test('acceptance check 8: dragging the filter pad to the lower left darkens the 
   await touchscreen.moveFingers([await getElementPoint(getFxPad(page, 'Filter'), 0.02, 0.98)]);
 
   const filteredSound = await probe.measureSound();
-  console.log(openSound, filteredSound);
   expect(filteredSound.centroidHz).toBeLessThan(openSound.centroidHz / 3);
 
   await touchscreen.releaseFingers();
