@@ -5,59 +5,18 @@ import { measureLevelDb } from '@kleisma/synth/test-support/levels';
 import { measureCentroidHz, measureFrequencyHz } from '@kleisma/synth/test-support/spectrum';
 import { expect, type Page } from '@playwright/test';
 
+import { getSynthBody, readTappedOutput, tapSynthFrames } from './audio-tap';
+
 const SILENCE_DB = -70;
 
 /** Settings under which each note is one clean partial, as `recordPitchesHz` requires. */
 export const DRY_SINE_SETTINGS = { sound: 'sine', fx: DRY_FX } as const;
 
-/** Runs in the synth frame before its script. It records the commands and the output, in mono. */
-function tapSynthFrame() {
-  if (window === window.top) return;
-  const tap = { commands: [], chunks: [], context: null, recorderNode: null };
-  window.audioTap = tap;
-  window.addEventListener('message', (event) => tap.commands.push(event.data));
-
-  const connectNode = AudioNode.prototype.connect;
-  AudioNode.prototype.connect = function (target, ...args) {
-    const isOutput = target instanceof AudioDestinationNode && this.context instanceof AudioContext;
-    if (isOutput && tap.context !== this.context) {
-      tap.context = this.context;
-      tap.recorderNode = new MediaStreamAudioDestinationNode(tap.context, { channelCount: 1 });
-      const [track] = tap.recorderNode.stream.getAudioTracks();
-      const { readable } = new MediaStreamTrackProcessor({ track, maxBufferSize: 10_000 });
-      void (async () => {
-        for await (const audioData of readable) {
-          const chunk = new Float32Array(audioData.numberOfFrames);
-          audioData.copyTo(chunk, { planeIndex: 0 });
-          audioData.close();
-          tap.chunks.push(chunk);
-        }
-      })();
-    }
-    if (isOutput) connectNode.call(this, tap.recorderNode);
-    return connectNode.call(this, target, ...args);
-  };
-}
-
 /** Taps the output of the real synth page. Call it before `openApp`. */
 export async function installAudioProbe(page: Page) {
-  await page.addInitScript(tapSynthFrame);
-  const synthBody = page.frameLocator('iframe[name="synth"]').locator('body');
-
-  /** Returns the output from chunk `startIndex` on. Nothing is recorded while the synth is idle. */
-  async function readOutput(startIndex: number) {
-    const { chunksBase64, sampleRateHz } = await synthBody.evaluate(
-      (_, index) => ({
-        chunksBase64: window.audioTap.chunks
-          .slice(index)
-          .map((chunk) => new Uint8Array(chunk.buffer).toBase64()),
-        sampleRateHz: window.audioTap.context.sampleRate,
-      }),
-      startIndex,
-    );
-    const bytes = Buffer.concat(chunksBase64.map((text) => Buffer.from(text, 'base64')));
-    return { samples: new Float32Array(new Uint8Array(bytes).buffer), sampleRateHz };
-  }
+  await tapSynthFrames(page);
+  const synthBody = getSynthBody(page);
+  const readOutput = (startIndex: number) => readTappedOutput(synthBody, startIndex);
 
   function getContextState(): Promise<AudioContextState | undefined> {
     return synthBody.evaluate(() => window.audioTap.context?.state);
