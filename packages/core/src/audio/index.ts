@@ -1,2 +1,3 @@
+export * from './active-sequence';
 export * from './audio-engine';
 export * from './synth-messages';

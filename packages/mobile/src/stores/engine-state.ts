@@ -1,10 +1,7 @@
 import {
-  compileSequence,
-  createPitchContext,
-  getActivePattern,
-  getActiveScale,
+  compileActiveSequence,
+  listSequenceInputs,
   type AudioEngine,
-  type Sequence,
   type Settings,
   type StudioData,
 } from '@kleisma/core';
@@ -28,17 +25,6 @@ export function getEngineState(data: StudioData, playback: PlaybackState): Engin
     droneHz: playback.isDroneOn ? rootHz : null,
     playingData: playback.isSequencePlaying ? data : null,
   };
-}
-
-function compileActiveSequence(data: StudioData): Sequence {
-  const context = createPitchContext(getActiveScale(data), data.settings);
-  return compileSequence(getActivePattern(data), context, data.settings.tempo);
-}
-
-/** Comparing these by reference avoids compiling the sequence on each frame of a pad drag. */
-function listSequenceInputs(data: StudioData): unknown[] {
-  const { tuningMode, manualTuningId, rootHz, tempo } = data.settings;
-  return [getActivePattern(data), getActiveScale(data), tuningMode, manualTuningId, rootHz, tempo];
 }
 
 function sendSequence(

@@ -86,12 +86,15 @@ const PIANO_AFTERSOUND: SoundLayer = {
   envelope: { shape: 'decay', timeConstantSeconds: 1.9, brightnessExponent: 0 },
 };
 const PIANO_PROMPT_SOUND: SoundLayer = {
-  harmonics: [0.35, 0.34, 0.26, 0.16, 0.13, 0.08, 0.04, 0, 0.02, 0.015],
+  harmonics: [
+    0.35, 0.34, 0.26, 0.16, 0.13, 0.08, 0.045, 0, 0.025, 0.028, 0.022, 0.016, 0.012, 0.008, 0.004,
+  ],
   envelope: { shape: 'decay', timeConstantSeconds: 0.42, brightnessExponent: 0.9 },
 };
 const PIANO_ATTACK_PARTIALS: SoundLayer = {
   harmonics: [
-    0, 0, 0.08, 0.12, 0.1, 0.11, 0.08, 0, 0.06, 0.06, 0.05, 0.04, 0.03, 0.03, 0.015, 0, 0.01, 0.01,
+    0, 0, 0.08, 0.12, 0.1, 0.11, 0.08, 0, 0.06, 0.06, 0.05, 0.04, 0.03, 0.03, 0.015, 0, 0.01, 0.014,
+    0.013, 0.01, 0.007, 0.005, 0.002,
   ],
   envelope: { shape: 'decay', timeConstantSeconds: 0.09, brightnessExponent: 1.8 },
 };

@@ -2,7 +2,7 @@ import { getSeededRandom } from '@kleisma/core';
 
 import { SOUNDS, type SoundLayer } from './sounds';
 
-const HAMMER = { seed: 88, durationSeconds: 0.06, decaySeconds: 0.009, cutoffHz: 1100, gain: 3.5 };
+const HAMMER = { seed: 88, durationSeconds: 0.06, decaySeconds: 0.009, cutoffHz: 600, gain: 3.5 };
 
 /** The sample data that all voices of one AudioContext share. */
 export interface Waveforms {
