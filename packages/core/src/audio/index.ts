@@ -1,3 +1,2 @@
-export * from './active-sequence';
 export * from './audio-engine';
 export * from './synth-messages';

@@ -1,6 +1,7 @@
 import {
   compileActiveSequence,
-  listSequenceInputs,
+  getActivePattern,
+  getActiveScale,
   type AudioEngine,
   type Settings,
   type StudioData,
@@ -25,6 +26,12 @@ export function getEngineState(data: StudioData, playback: PlaybackState): Engin
     droneHz: playback.isDroneOn ? rootHz : null,
     playingData: playback.isSequencePlaying ? data : null,
   };
+}
+
+/** Comparing these by reference avoids compiling the sequence on each frame of a pad drag. */
+function listSequenceInputs(data: StudioData): unknown[] {
+  const { tuningMode, manualTuningId, rootHz, tempo } = data.settings;
+  return [getActivePattern(data), getActiveScale(data), tuningMode, manualTuningId, rootHz, tempo];
 }
 
 function sendSequence(
