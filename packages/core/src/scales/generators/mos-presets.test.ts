@@ -1,7 +1,7 @@
 import { convertRatioToCents } from '../../tuning/cents';
 import { resolveMosMode } from './moment-of-symmetry';
 import { createCentsGenerator, getGeneratorCents } from './mos-generator';
-import { findMosPresetId, MOS_PRESETS } from './mos-presets';
+import { findMosPresetId, getMosPreset, MOS_PRESETS } from './mos-presets';
 
 /** Each temperament divides a just interval into `generatorCount` generators. */
 const TEMPERAMENTS = [
@@ -34,6 +34,14 @@ test.each(TEMPERAMENTS)('the $id preset is $signature', ({ id, signature }) => {
   const { noteCount, largeStepCount } = resolveMosMode(MOS_PRESETS[id]);
 
   expect(`${largeStepCount}L ${noteCount - largeStepCount}s`).toBe(signature);
+});
+
+test('a preset defined in steps is available in cents', () => {
+  expect(getMosPreset('mavila', 'cents').generator).toEqual(createCentsGenerator(675));
+});
+
+test('a preset defined in cents is not rounded to steps', () => {
+  expect(getMosPreset('pythagorean', 'steps').generator.unit).toBe('cents');
 });
 
 test('a generator typed with three decimals matches its preset', () => {

@@ -40,6 +40,16 @@ export type MosPresetId = keyof typeof MOS_PRESETS;
 
 export const MOS_PRESET_IDS = Object.keys(MOS_PRESETS) as MosPresetId[];
 
+/** Returns a preset with its generator in `preferredUnit`, unless that unit would round it. */
+export function getMosPreset(
+  presetId: MosPresetId,
+  preferredUnit: MosGenerator['unit'],
+): MosParameters {
+  const preset = MOS_PRESETS[presetId];
+  if (preferredUnit === 'steps') return preset;
+  return { ...preset, generator: createCentsGenerator(getGeneratorCents(preset.generator)) };
+}
+
 /** Returns the preset whose generator has the size of `generator`, in either unit. */
 export function findMosPresetId(generator: MosGenerator): MosPresetId | null {
   const cents = getGeneratorCents(generator);

@@ -1,4 +1,6 @@
 import { createRatioDegree } from '../degrees';
+import { isSamePitch } from '../normalize-degrees';
+import type { Degree } from '../scale-schema';
 
 export const OCTAVE_PERIOD = createRatioDegree(2, 1);
 
@@ -9,5 +11,13 @@ export const NAMED_PERIODS = {
   fifth: createRatioDegree(3, 2),
 } as const;
 
+type NamedPeriodId = keyof typeof NAMED_PERIODS;
+
+export const NAMED_PERIOD_IDS = Object.keys(NAMED_PERIODS) as NamedPeriodId[];
+
 /** From a tenth of a semitone to eight octaves. */
 export const TYPED_PERIOD_CENTS_RANGE = { min: 10, max: 9600 } as const;
+
+export function findNamedPeriodId(period: Degree): NamedPeriodId | null {
+  return NAMED_PERIOD_IDS.find((id) => isSamePitch(NAMED_PERIODS[id].cents, period.cents)) ?? null;
+}

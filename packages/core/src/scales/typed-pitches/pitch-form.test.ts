@@ -10,6 +10,7 @@ import {
   setPitchLineText,
 } from './pitch-form';
 
+const SCALA_TEXT = '! chord.scl\nA 3:5:7 chord\n 3\n!\n 5/3\n 7/3\n 3\n';
 const TRIAD_FORM = createPitchForm(buildScale({ pitches: [[5, 4], 700] }));
 
 function listLineTexts(form) {
@@ -44,6 +45,18 @@ test('a pasted list keeps its decimal commas', () => {
   const { form } = setPitchLineText(createPitchForm(), 0, '203,9 386,3 3/2');
 
   expect(listLineTexts(form)).toEqual(['203,9', '386,3', '3/2', '']);
+});
+
+test('a pasted Scala file adds neither its description nor its pitch count', () => {
+  const { form } = setPitchLineText(createPitchForm(), 0, SCALA_TEXT);
+
+  expect(listLineTexts(form)).toEqual(['5/3', '7/3', '']);
+});
+
+test('a pasted Scala file sets the period', () => {
+  const { form } = setPitchLineText(createPitchForm(), 0, SCALA_TEXT);
+
+  expect(form.period.text).toBe('3/1');
 });
 
 test('a pitch with a label of several words stays one line', () => {

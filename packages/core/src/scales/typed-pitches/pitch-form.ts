@@ -2,15 +2,12 @@ import { CoreError } from '../../common/core-error';
 import { createScalePitches, getPeriodDegree, ROOT_DEGREE } from '../degrees';
 import { OCTAVE_PERIOD } from '../generators/periods';
 import type { Degree, ScalePitches } from '../scale-schema';
-import { formatPitchText, parsePitchText, PitchTextError, tryParseText } from './pitch-text';
+import { parsePastedScalaFile, splitPitchLines } from './pasted-text';
+import { formatPitchText } from './pitch-text';
 
 /** Enough for the largest scale, with as many comment lines again. */
 const MAX_LINE_COUNT = 150;
 const MAX_EDIT_LENGTH = 10_000;
-/** Two numbers on a line could be one mistyped number, such as `386, 3`. */
-const MIN_LIST_ITEM_COUNT = 3;
-
-const LINE_BREAK_PATTERN = /\r\n|[\r\n\u2028\u2029]/;
 
 export class PitchFormError extends CoreError<'textTooLong'> {}
 
@@ -29,6 +26,12 @@ export interface PitchForm {
   root: Degree;
   lines: readonly PitchLine[];
   period: PitchField;
+}
+
+export interface PitchFormEdit {
+  form: PitchForm;
+  /** The line on which the edited text ends. */
+  cursorLineId: number;
 }
 
 function isBlank(text: string): boolean {
@@ -56,62 +59,45 @@ export function createPitchForm(
   return setLines({ root, lines, period: createField(getPeriodDegree(pitches)) }, lines);
 }
 
-/** Splits a list such as `9/8, 5/4, 3/2` or `204 386 702`. Any other text stays one line. */
-function splitPitchList(text: string): string[] {
-  // Next to a slash or a decimal point, a comma without a space cannot be a decimal comma.
-  const separatorPattern = /^\S*[./\\]\S*$/.test(text.trim()) ? /[,;]/ : /,?\s+|;\s*/;
-  const items = text.split(separatorPattern).filter((item) => !isBlank(item));
-  const isList =
-    items.length >= MIN_LIST_ITEM_COUNT &&
-    items.every((item) => !(tryParseText(parsePitchText, item) instanceof PitchTextError));
-  return isList ? items : [text];
+function checkSize(name: string, size: number, maxSize: number): void {
+  if (size <= maxSize) return;
+  throw new PitchFormError('textTooLong', `${name} must be at most ${maxSize}, received ${size}`);
 }
 
-/** Drops blank lines, except the first and last: Return at either end of a line adds one. */
-function splitLines(text: string): string[] {
-  return text
-    .split(LINE_BREAK_PATTERN)
-    .filter((part, index, parts) => index === 0 || index === parts.length - 1 || !isBlank(part))
-    .flatMap(splitPitchList);
+/** Replaces one line with `fields`. An empty line after it is filled before any is inserted. */
+function replaceLine(
+  form: PitchForm,
+  lineIndex: number,
+  fields: readonly PitchField[],
+): PitchFormEdit {
+  const replacedCount = fields.length > 1 && form.lines[lineIndex + 1]?.text === '' ? 2 : 1;
+  const nextLineId = getNextLineId(form.lines);
+  const newLines = fields.map((field, index) => ({
+    ...field,
+    id: index < replacedCount ? form.lines[lineIndex + index].id : nextLineId + index,
+  }));
+  const lines = [...form.lines];
+  lines.splice(lineIndex, replacedCount, ...newLines);
+  if (lines.length > form.lines.length) checkSize('lines.length', lines.length, MAX_LINE_COUNT);
+  return { form: setLines(form, lines), cursorLineId: newLines[newLines.length - 1].id };
 }
 
 /**
- * Sets the text of a line. Text with line breaks, from Return or a paste, becomes several lines.
- * `cursorLineId` is the last of them.
+ * Sets the text of a line. Text with line breaks, from Return or a paste, becomes several lines,
+ * and a pasted Scala file also sets the period.
  *
  * @throws PitchFormError if `text` or the resulting form is too long.
  */
-export function setPitchLineText(
-  form: PitchForm,
-  lineIndex: number,
-  text: string,
-): { form: PitchForm; cursorLineId: number } {
-  if (text.length > MAX_EDIT_LENGTH) {
-    const message = `text.length must be at most ${MAX_EDIT_LENGTH}, received ${text.length}`;
-    throw new PitchFormError('textTooLong', message);
+export function setPitchLineText(form: PitchForm, lineIndex: number, text: string): PitchFormEdit {
+  checkSize('text.length', text.length, MAX_EDIT_LENGTH);
+  const filePitches = parsePastedScalaFile(text);
+  if (filePitches) {
+    const { lines, period } = createPitchForm(filePitches);
+    return replaceLine({ ...form, period }, lineIndex, lines);
   }
-  const [firstText, ...addedTexts] = splitLines(text);
-  const lineCount = form.lines.length + addedTexts.length;
-  if (addedTexts.length > 0 && lineCount > MAX_LINE_COUNT) {
-    const message = `lineCount must be at most ${MAX_LINE_COUNT}, received ${lineCount}`;
-    throw new PitchFormError('textTooLong', message);
-  }
-
-  const firstAddedId = getNextLineId(form.lines);
-  const followingLines = form.lines.slice(lineIndex + 1);
-  const reusesNextLine = addedTexts.length > 0 && followingLines[0]?.text === '';
-  const addedLines = addedTexts.map((addedText, index) => ({
-    id: index === 0 && reusesNextLine ? followingLines[0].id : firstAddedId + index,
-    text: addedText,
-    sourceDegree: form.lines[lineIndex].sourceDegree,
-  }));
-  const lines = [
-    ...form.lines.slice(0, lineIndex),
-    { ...form.lines[lineIndex], text: firstText },
-    ...addedLines,
-    ...followingLines.slice(reusesNextLine ? 1 : 0),
-  ];
-  return { form: setLines(form, lines), cursorLineId: lines[lineIndex + addedLines.length].id };
+  const { sourceDegree } = form.lines[lineIndex];
+  const fields = splitPitchLines(text).map((lineText) => ({ text: lineText, sourceDegree }));
+  return replaceLine(form, lineIndex, fields);
 }
 
 export function removePitchLine(form: PitchForm, lineIndex: number): PitchForm {

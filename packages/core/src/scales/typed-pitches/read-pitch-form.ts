@@ -23,8 +23,10 @@ export type LineReading =
 
 /** The first reason why a form cannot be saved. */
 export type PitchFormProblem =
-  | { code: 'invalidPeriod' | 'noPitches' | 'tooManyPitches' }
-  | { code: 'invalidLine'; lineIndex: number };
+  | { code: 'invalidPeriod'; error: PitchTextError }
+  | { code: 'invalidLine'; error: PitchTextError; lineIndex: number }
+  | { code: 'noPitches' }
+  | { code: 'tooManyPitches'; degreeCount: number };
 
 export interface PitchFormReading {
   period: Degree | PitchTextError;
@@ -82,14 +84,18 @@ function markDuplicates(readings: LineReading[]): LineReading[] {
   });
 }
 
-function findProblem(reading: Omit<PitchFormReading, 'problem'>): PitchFormProblem | null {
-  if (reading.period instanceof PitchTextError) return { code: 'invalidPeriod' };
-  const lineIndex = reading.lineReadings.findIndex(({ kind }) => kind === 'error');
-  if (lineIndex >= 0) return { code: 'invalidLine', lineIndex };
-
-  const degreeCount = reading.pitches.degrees.length;
+function findProblem({
+  period,
+  lineReadings,
+  pitches,
+}: Omit<PitchFormReading, 'problem'>): PitchFormProblem | null {
+  if (period instanceof PitchTextError) return { code: 'invalidPeriod', error: period };
+  for (const [lineIndex, reading] of lineReadings.entries()) {
+    if (reading.kind === 'error') return { code: 'invalidLine', error: reading.error, lineIndex };
+  }
+  const degreeCount = pitches.degrees.length;
   if (degreeCount < DEGREE_COUNT_RANGE.min) return { code: 'noPitches' };
-  return degreeCount > DEGREE_COUNT_RANGE.max ? { code: 'tooManyPitches' } : null;
+  return degreeCount > DEGREE_COUNT_RANGE.max ? { code: 'tooManyPitches', degreeCount } : null;
 }
 
 export function readPitchForm(form: PitchForm): PitchFormReading {

@@ -1,0 +1,13 @@
+import { haveSamePitches } from '../normalize-degrees';
+import type { Scale, ScalePitches } from '../scale-schema';
+
+/**
+ * Replaces the pitches of `scale` with typed ones. A changed pitch makes the scale a fixed tuning,
+ * so that Auto plays what was typed.
+ */
+export function setTypedPitches(scale: Scale, pitches: ScalePitches): Scale {
+  const isFixedTuning = scale.isFixedTuning || !haveSamePitches(scale, pitches);
+  const editedScale = { ...scale, ...pitches, isFixedTuning };
+  if (pitches.periodRatio === undefined) delete editedScale.periodRatio;
+  return editedScale;
+}

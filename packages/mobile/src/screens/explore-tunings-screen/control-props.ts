@@ -1,0 +1,4 @@
+export interface ControlProps<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
+}

@@ -1,0 +1,88 @@
+import { clampToRange, type PitchContext } from '@kleisma/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type TextStyle } from 'react-native';
+
+import { AnimatedPitchCircle } from '../../components/animated-pitch-circle';
+import { AppText } from '../../components/app-text';
+import { IconButton } from '../../components/icon-button';
+import type { TuningDescription } from './describe-tuning';
+
+/** The circle takes this fraction of the height that the main control, keys and buttons leave. */
+const CIRCLE_HEIGHT_FRACTION = 0.4;
+const RESERVED_HEIGHT = 240;
+const CIRCLE_SIZE_RANGE = { min: 108, max: 300 };
+
+/** The display font's default figures are lower-case, which misaligns a name such as 17-EDO. */
+const LINING_FIGURES_STYLE: TextStyle = { fontVariant: ['lining-nums'] };
+
+interface TuningOverviewProps {
+  context: PitchContext;
+  description: TuningDescription;
+  screenHeight: number;
+  isCompact: boolean;
+  onRandomize: () => void;
+}
+
+export function TuningOverview({
+  context,
+  description,
+  screenHeight,
+  isCompact,
+  onRandomize,
+}: TuningOverviewProps): ReactElement {
+  const { t } = useTranslation(['explore', 'common']);
+  const navigation = useNavigation();
+  const circleSize = clampToRange(
+    Math.round((screenHeight - RESERVED_HEIGHT) * CIRCLE_HEIGHT_FRACTION),
+    CIRCLE_SIZE_RANGE,
+  );
+
+  return (
+    <View className="px-4 pt-1">
+      <View className="flex-row items-start">
+        <View className="flex-1 pt-1.5">
+          <IconButton
+            icon="chevron-left"
+            label={t('common:actions.back')}
+            onPress={navigation.goBack}
+          />
+        </View>
+        <AnimatedPitchCircle context={context} size={circleSize} />
+        <View className="flex-1 items-end pt-1.5">
+          <View className="items-center gap-1">
+            <IconButton
+              icon="shuffle"
+              label={t('surprise')}
+              hitSlop={{ top: 3, right: 8, bottom: 32, left: 8 }}
+              onPress={onRandomize}
+            />
+            <AppText
+              aria-hidden
+              size="caption"
+              color="detailText"
+              className="pointer-events-none text-center"
+            >
+              {t('surpriseCaption')}
+            </AppText>
+          </View>
+        </View>
+      </View>
+      <AppText
+        role="heading"
+        size={isCompact ? 'heading' : 'title'}
+        weight="display"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={LINING_FIGURES_STYLE}
+        className="text-center"
+      >
+        {description.title}
+      </AppText>
+      <AppText size="detail" color="detailText" numberOfLines={1} isTabular className="text-center">
+        {description.summary}
+      </AppText>
+    </View>
+  );
+}
