@@ -1,5 +1,5 @@
 import { CoreError, type ErrorValues } from '../../common/core-error';
-import { isInRange, parseDecimal } from '../../common/numbers';
+import { convertToLatinDigits, isInRange, parseDecimal } from '../../common/numbers';
 import { convertRatioToCents, OCTAVE_CENTS } from '../../tuning/cents';
 import { createCentsDegree, createRatioDegree, hasRatio } from '../degrees';
 import { TYPED_PERIOD_CENTS_RANGE } from '../generators/periods';
@@ -28,8 +28,8 @@ export class PitchTextError extends CoreError<PitchTextErrorCode> {
   }
 }
 
-/** Splits a line into the characters that can belong to a pitch, and the rest. */
-const LINE_PATTERN = /^([+-]?[\d.,]+(?:\s*[/:\\]\s*[+-]?\d+)?)(.*)$/;
+/** The characters at the start of a line that can belong to a pitch. */
+const VALUE_PATTERN = /^[+-]?[\d.,]+(?:\s*[/:\\]\s*[+-]?\d+)?/;
 const FRACTION_PATTERN = /^([+-]?\d+)\s*([/:\\])\s*([+-]?\d+)$/;
 /** A capital C after a space is a note name. */
 const CENTS_UNIT_PATTERN = /^(?:\s*(?:[cC]ents?|CENTS?|ct?|¢)|C)(?=\s|$)/;
@@ -71,7 +71,6 @@ function parseCents(text: string, hasUnit: boolean): Degree {
 function parseLabel(suffix: string, text: string): string | null {
   if (suffix === '') return null;
   if (FREQUENCY_UNIT_PATTERN.test(suffix)) throw new PitchTextError('frequency', text);
-  if (NEXT_PITCH_PATTERN.test(suffix)) throw new PitchTextError('severalPitches', text);
   const match = LABEL_PATTERN.exec(suffix);
   if (!match) throw new PitchTextError('notAPitch', text);
   return (match[1] ?? match[2]) || null;
@@ -89,10 +88,15 @@ export function trimPitchText(text: string): string {
  * @throws PitchTextError if `text` is not one unambiguous pitch.
  */
 export function parsePitchText(text: string): Degree {
-  const match = LINE_PATTERN.exec(trimPitchText(text).replace(/^[−–]/, '-').replace('⁄', '/'));
-  if (!match) throw new PitchTextError('notAPitch', text);
+  const trimmedText = trimPitchText(text);
+  const asciiText = convertToLatinDigits(trimmedText).replace(/^[−–]/, '-').replace('⁄', '/');
+  const valueText = VALUE_PATTERN.exec(asciiText)?.[0];
+  if (valueText === undefined) throw new PitchTextError('notAPitch', text);
+  if (NEXT_PITCH_PATTERN.test(asciiText.slice(valueText.length))) {
+    throw new PitchTextError('severalPitches', text);
+  }
 
-  const [, valueText, suffix] = match;
+  const suffix = trimmedText.slice(valueText.length);
   const fractionMatch = FRACTION_PATTERN.exec(valueText);
   const labelSuffix = fractionMatch ? suffix : suffix.replace(CENTS_UNIT_PATTERN, '');
   const label = parseLabel(labelSuffix, text);

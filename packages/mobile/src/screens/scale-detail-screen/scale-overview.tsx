@@ -6,9 +6,10 @@ import { View } from 'react-native';
 import { AppText } from '../../components/app-text';
 import { Button } from '../../components/button';
 import { PitchCircle } from '../../components/pitch-circle';
+import { PreviewButton } from '../../components/preview-button';
 import { formatPitch } from '../../formatting/numbers';
 import { formatScaleSummary } from '../../formatting/scale-summary';
-import { usePreviewDegreeIndex, useScalePreview } from '../../hooks/use-scale-preview';
+import { usePreviewDegreeIndex } from '../../hooks/use-scale-preview';
 import { useSetting, useUpdateSettings } from '../../hooks/use-studio';
 
 /** A longer name uses the heading size, so that it fits three lines on a small phone. */
@@ -17,7 +18,6 @@ const MAX_TITLE_LENGTH = 30;
 export function ScaleOverview({ context }: { context: PitchContext }): ReactElement {
   const { t } = useTranslation(['library', 'common']);
   const { scale } = context;
-  const { isPreviewing, togglePreview } = useScalePreview(context);
   const litDegreeIndex = usePreviewDegreeIndex(context);
   const isActive = useSetting('activeScaleId') === scale.id;
   const updateSettings = useUpdateSettings();
@@ -41,14 +41,7 @@ export function ScaleOverview({ context }: { context: PitchContext }): ReactElem
         {formatScaleSummary(scale, periodText)}
       </AppText>
       <View className="mt-2 flex-row gap-2 self-stretch">
-        <Button
-          size="large"
-          icon={isPreviewing ? 'square' : 'volume-2'}
-          label={t(isPreviewing ? 'common:actions.stop' : 'common:actions.preview')}
-          aria-label={t(isPreviewing ? 'detail.stopPreview' : 'common:actions.preview')}
-          className="flex-1"
-          onPress={togglePreview}
-        />
+        <PreviewButton context={context} size="large" className="flex-1" />
         <Button
           size="large"
           variant={isActive ? 'secondary' : 'primary'}

@@ -1,5 +1,10 @@
 import { loadStudioData } from '@kleisma/core';
-import { buildDegree, buildPattern, buildScale } from '@kleisma/core/test-support/builders';
+import {
+  buildDegree,
+  buildPattern,
+  buildScale,
+  buildStudioData,
+} from '@kleisma/core/test-support/builders';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { pressControl, renderApp } from '../../../test-support/render-app';
@@ -33,7 +38,7 @@ function getLine(lineNumber) {
 
 async function readStoredData({ storage }) {
   await act(async () => screen.unmount());
-  return (await loadStudioData(storage, buildPattern())).data;
+  return (await loadStudioData(storage, buildStudioData())).data;
 }
 
 test('each pasted line shows the cents that it was read as', async () => {
