@@ -5,9 +5,10 @@ import { expect, type Page, type PageScreenshotOptions } from '@playwright/test'
 import { getButton, getControl } from './app';
 import { createTouchscreen, getElementPoint } from './touch';
 
-const MIN_HALF_SPAN = 20;
-/** Gesture Handler ignores this much of the spread before it recognizes a pinch. */
-const PINCH_SLOP = 10;
+/** The distances between two fingers at which Gesture Handler begins and recognizes a pinch. */
+const PINCH_SPANS = { down: 2, begun: 34, recognized: 50 };
+/** A unit vector along the screen's diagonal, which is long enough for a 16× spread. */
+const PINCH_AXIS = { x: 0.46, y: 0.888 };
 
 export function getField(page: Page) {
   return getControl(page, 'img', 'Interval galaxy');
@@ -35,20 +36,26 @@ export async function tapDot(page: Page, ratio: string, camera: Camera = INITIAL
   await page.getByText(`${ratio} · `).first().waitFor();
 }
 
-/** Spreads two fingers from the centre of the field by `factor`, at most 8, and lifts them. */
-export async function pinchField(page: Page, factor: number, moveCount = 8) {
+/** Starts a pinch at the centre of the field. `spreadFingers` takes the pinch's total scale. */
+export async function startPinch(page: Page) {
   const center = await getElementPoint(getField(page));
   const touchscreen = await createTouchscreen(page);
-  const [downPoints, startPoints, endPoints] = [
-    MIN_HALF_SPAN - PINCH_SLOP,
-    MIN_HALF_SPAN,
-    MIN_HALF_SPAN * factor,
-  ].map((halfSpan) => [-1, 1].map((side) => ({ x: center.x + side * halfSpan, y: center.y })));
 
-  await touchscreen.pressFingers(downPoints);
-  await touchscreen.moveFingers(startPoints, 1);
-  await touchscreen.moveFingers(endPoints, moveCount);
-  await touchscreen.releaseFingers();
+  function listFingerPoints(span: number) {
+    return [-span / 2, span / 2].map((offset) => ({
+      x: center.x + offset * PINCH_AXIS.x,
+      y: center.y + offset * PINCH_AXIS.y,
+    }));
+  }
+
+  await touchscreen.pressFingers(listFingerPoints(PINCH_SPANS.down));
+  await touchscreen.moveFingers(listFingerPoints(PINCH_SPANS.begun), 1);
+  await touchscreen.moveFingers(listFingerPoints(PINCH_SPANS.recognized), 1);
+  return {
+    spreadFingers: (scale: number, moveCount: number) =>
+      touchscreen.moveFingers(listFingerPoints(scale * PINCH_SPANS.recognized), moveCount),
+    releaseFingers: touchscreen.releaseFingers,
+  };
 }
 
 /** Zooms from 1× to `targetZoom`, a power of two, with the zoom button. */

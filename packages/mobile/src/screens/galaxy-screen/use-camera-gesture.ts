@@ -6,6 +6,7 @@ import {
   pinchCamera,
   settleCamera,
   type Camera,
+  type Vector,
   type Viewport,
 } from '@kleisma/core';
 import { useMemo } from 'react';
@@ -16,9 +17,19 @@ import { animateCamera } from './animate-camera';
 
 const MIN_PAN_DISTANCE = 10;
 
+function getCentroid(points: readonly Vector[]): Vector {
+  'worklet';
+  return {
+    x: points.reduce((mean, point) => mean + point.x / points.length, 0),
+    y: points.reduce((mean, point) => mean + point.y / points.length, 0),
+  };
+}
+
 /** Returns the pan and pinch gestures, which move `camera` on the UI thread. */
 export function useCameraGesture(camera: SharedValue<Camera>, viewport: Viewport): ComposedGesture {
   const outwardDirectionCents = useSharedValue<number | null>(null);
+  // A pinch event's own focal point is not relative to the view on every platform; touches are.
+  const focalPoint = useSharedValue({ x: viewport.width / 2, y: viewport.height / 2 });
   const hasPinched = useSharedValue(false);
 
   return useMemo(() => {
@@ -42,15 +53,16 @@ export function useCameraGesture(camera: SharedValue<Camera>, viewport: Viewport
 
     const pinchGesture = Gesture.Pinch()
       .withTestId('galaxy-pinch')
-      .onStart((event) => {
-        const focalPoint = { x: event.focalX, y: event.focalY };
+      .onTouchesDown((event) => focalPoint.set(getCentroid(event.allTouches)))
+      .onTouchesMove((event) => focalPoint.set(getCentroid(event.allTouches)))
+      .onStart(() => {
         hasPinched.set(true);
-        outwardDirectionCents.set(findOutwardDirection(camera.get(), focalPoint, viewport));
+        outwardDirectionCents.set(findOutwardDirection(camera.get(), focalPoint.get(), viewport));
       })
       .onChange((event) => {
         const update = {
           scaleChange: event.scaleChange,
-          focalPoint: { x: event.focalX, y: event.focalY },
+          focalPoint: focalPoint.get(),
           outwardDirectionCents: outwardDirectionCents.get(),
         };
         camera.set(pinchCamera(camera.get(), update, viewport));
@@ -58,5 +70,5 @@ export function useCameraGesture(camera: SharedValue<Camera>, viewport: Viewport
       .onEnd(() => animateCamera(camera, settleCamera(camera.get(), viewport), 'move'));
 
     return Gesture.Simultaneous(panGesture, pinchGesture);
-  }, [camera, hasPinched, outwardDirectionCents, viewport]);
+  }, [camera, focalPoint, hasPinched, outwardDirectionCents, viewport]);
 }
