@@ -20,3 +20,13 @@ export const SEPTIMAL_SCALE = buildScale({
     [7, 4],
   ],
 });
+
+export const PHONE_VIEWPORT = { width: 390, height: 545 };
+
+/** The canvas on a small phone, a phone and a tablet in both orientations. */
+export const GALAXY_VIEWPORTS = [
+  { width: 320, height: 305 },
+  PHONE_VIEWPORT,
+  { width: 820, height: 880 },
+  { width: 1180, height: 520 },
+];
