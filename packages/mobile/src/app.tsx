@@ -36,6 +36,8 @@ function LoadedApp({ services, stores }: AppContextValue): ReactElement {
 
   function handleRenderError(): void {
     stores.playbackStore.getState().stopAll();
+    // A dialog that threw in its first render never mounted, so nothing else clears its request.
+    stores.dialogStore.setState({ dialog: null });
     void stores.storageStore.getState().saveChanges();
   }
 

@@ -25,6 +25,16 @@ export function RestoreSheet({ plan, onSubmit }: RestoreSheetProps): ReactElemen
   const patternCount = plan.patterns.addedRecords.length;
   const hasChanges = includesSettings || scaleCount + patternCount > 0;
 
+  const header = (
+    <View>
+      <AppText role="heading" size="heading" weight="semibold">
+        {t('title')}
+      </AppText>
+      <AppText size="detail" color="detailText">
+        {t('createdAt', { date: new Date(plan.backupCreatedAt) })}
+      </AppText>
+    </View>
+  );
   const footer = (
     <>
       <View className="flex-row items-center gap-3 py-1.5">
@@ -51,11 +61,8 @@ export function RestoreSheet({ plan, onSubmit }: RestoreSheetProps): ReactElemen
   );
 
   return (
-    <Sheet title={t('title')} footer={footer}>
+    <Sheet title={t('title')} header={header} footer={footer}>
       <View className="gap-2">
-        <AppText size="detail" color="detailText">
-          {t('createdAt', { date: new Date(plan.backupCreatedAt) })}
-        </AppText>
         <MergeSummary
           title={t('addedScales', { count: scaleCount })}
           merge={plan.scales}
