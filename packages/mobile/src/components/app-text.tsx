@@ -19,6 +19,8 @@ const WEIGHT_CLASSES = {
 };
 
 const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
+/** The display font defaults to old-style figures, which look uneven in names such as 19-TET. */
+const DISPLAY_STYLE: TextStyle = { fontVariant: ['lining-nums'] };
 
 interface AppTextProps extends TextProps {
   size?: keyof typeof SIZE_CLASSES;
@@ -41,7 +43,12 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={`${SIZE_CLASSES[size]} ${WEIGHT_CLASSES[weight]} ${className}`}
-      style={[{ color: COLORS[color] }, isTabular && TABULAR_STYLE, style]}
+      style={[
+        { color: COLORS[color] },
+        weight === 'display' && DISPLAY_STYLE,
+        isTabular && TABULAR_STYLE,
+        style,
+      ]}
       {...textProps}
     />
   );
