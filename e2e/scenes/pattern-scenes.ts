@@ -9,7 +9,7 @@ import { buildPattern, TEST_TIMESTAMP } from '@kleisma/core/test-support/builder
 import type { Page } from '@playwright/test';
 
 import { getButton } from '../support/app';
-import { getRowHeader, getStepCell, openPatternPicker } from '../support/patterns';
+import { getRowHeader, getStepCell, openPatternPicker, startPlayback } from '../support/patterns';
 import { createTouchscreen, getElementPoint } from '../support/touch';
 import { LONGEST_NAME, STORED_DATA_BY_DEGREE_COUNT, type Scene } from './scene';
 
@@ -83,7 +83,7 @@ async function holdRowHeaders(page: Page) {
 const SEQUENCER_SCENES: Scene[] = [
   { name: 'sequencer-empty' },
   { name: 'sequencer-empty-playing', prepareState: tapButtons('Play') },
-  { name: 'sequencer-playing', storedData: TAQSIM_DATA, prepareState: tapButtons('Play') },
+  { name: 'sequencer-playing', storedData: TAQSIM_DATA, prepareState: startPlayback },
   { name: 'sequencer-72-degrees', storedData: buildRandomData(72) },
   { name: 'sequencer-rebound', storedData: REBOUND_DATA },
   { name: 'sequencer-fx', storedData: TAQSIM_DATA, prepareState: tapButtons(/^FX/) },
@@ -117,7 +117,7 @@ const SEQUENCER_SCENES: Scene[] = [
 
 const LAUNCHPAD_SCENES: Scene[] = [
   { name: 'launchpad-empty' },
-  { name: 'launchpad-playing', storedData: TRIADS_DATA, prepareState: tapButtons('Play') },
+  { name: 'launchpad-playing', storedData: TRIADS_DATA, prepareState: startPlayback },
   {
     name: 'launchpad-held-headers',
     storedData: { ...TRIADS_DATA, patterns: [TRIADS] },
@@ -128,7 +128,7 @@ const LAUNCHPAD_SCENES: Scene[] = [
   {
     name: 'launchpad-72-degrees',
     storedData: buildRandomData(72),
-    prepareState: tapButtons('Play'),
+    prepareState: startPlayback,
   },
   { name: 'launchpad-rebound', storedData: REBOUND_DATA },
   { name: 'launchpad-fx', storedData: TRIADS_DATA, prepareState: tapButtons('FX') },

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { getButton, getControl } from './app';
 
@@ -12,6 +12,12 @@ export function getGridCell(page: Page, degreeIndex: number, columnNumber: numbe
 
 export function getRowHeader(page: Page, degreeIndex: number) {
   return getButton(page, new RegExp(`^Degree ${degreeIndex}, [\\d.]+ cents$`));
+}
+
+/** Taps Play and waits until the playhead appears. */
+export async function startPlayback(page: Page) {
+  await getButton(page, 'Play').tap();
+  await expect(page.getByTestId('playhead-bar').first()).toHaveCSS('opacity', '1');
 }
 
 export function openPatternPicker(page: Page) {
