@@ -1,7 +1,7 @@
 import { getBuiltInScale } from '../scales/built-in-scales';
 import { createPattern } from './create-pattern';
 import { EXAMPLE_SCORES, type ExampleId } from './example-scores';
-import { createLaunchGrid } from './grid-edits';
+import { replaceShownCells } from './grid-edits';
 import type { Pattern } from './pattern-schema';
 import { splitScaleStepIndex } from './step-edits';
 
@@ -30,16 +30,15 @@ export function createExamplePattern(
     };
   });
 
-  return {
+  const melodyPattern: Pattern = {
     ...emptyPattern,
     mode: score.mode,
     stepLength: score.stepLength,
     stepCount: melody.length,
     steps,
     launchColumns: columns.length === 16 ? 16 : 8,
-    launchGrid: createLaunchGrid(
-      degreeCount,
-      (degreeIndex, columnIndex) => columns.at(columnIndex)?.includes(degreeIndex) ?? false,
-    ),
   };
+  return replaceShownCells(melodyPattern, degreeCount, (degree, column) =>
+    columns[column].includes(degree),
+  );
 }

@@ -29,6 +29,14 @@ test('setGridCells returns the same pattern when no cell changes', () => {
   expect(setGridCells(pattern, [{ degreeIndex: 1, columnIndex: 2 }], true)).toBe(pattern);
 });
 
+test('setGridCells keeps the identity of the other rows', () => {
+  const pattern = buildPattern({ cells: [[1, 2]] });
+
+  const editedPattern = setGridCells(pattern, [{ degreeIndex: 0, columnIndex: 0 }], true);
+
+  expect(editedPattern.launchGrid[1]).toBe(pattern.launchGrid[1]);
+});
+
 test('clearGrid turns off the shown cells', () => {
   expect(listLitCells(clearGrid(buildPattern({ cells: [[4, 7]] }), DEGREE_COUNT))).toEqual([]);
 });

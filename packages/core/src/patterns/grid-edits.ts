@@ -15,13 +15,18 @@ export function isGridCellOn(pattern: Pattern, degreeIndex: number, columnIndex:
   return pattern.launchGrid[degreeIndex]?.[columnIndex] ?? false;
 }
 
-/** Builds `rowCount` rows and drops the empty rows at the end, so equal grids compare equal. */
-export function createLaunchGrid(rowCount: number, isCellOn: CellPredicate): boolean[][] {
-  const rows = listIndices(rowCount).map((degreeIndex) =>
-    COLUMN_INDICES.map((columnIndex) => isCellOn(degreeIndex, columnIndex)),
-  );
+/**
+ * Sets every cell of at least `minRowCount` rows. Unchanged rows keep their identity, and empty
+ * rows at the end are dropped, so that equal grids compare equal.
+ */
+function replaceCells(pattern: Pattern, minRowCount: number, isCellOn: CellPredicate): Pattern {
+  const rows = listIndices(Math.max(minRowCount, pattern.launchGrid.length)).map((degreeIndex) => {
+    const storedRow = pattern.launchGrid.at(degreeIndex);
+    const row = COLUMN_INDICES.map((columnIndex) => isCellOn(degreeIndex, columnIndex));
+    return storedRow?.every((isOn, columnIndex) => isOn === row[columnIndex]) ? storedRow : row;
+  });
   const lastUsedRowIndex = rows.map((row) => row.includes(true)).lastIndexOf(true);
-  return rows.slice(0, lastUsedRowIndex + 1);
+  return { ...pattern, launchGrid: rows.slice(0, lastUsedRowIndex + 1) };
 }
 
 /** Returns `pattern` itself if each of `cells` is already in the state `isOn`. */
@@ -35,17 +40,13 @@ export function setGridCells(
   );
   if (isUnchanged) return pattern;
 
-  const rowCount = Math.max(
-    pattern.launchGrid.length,
-    ...cells.map((cell) => cell.degreeIndex + 1),
-  );
-  const launchGrid = createLaunchGrid(rowCount, (degree, column) => {
+  const minRowCount = Math.max(...cells.map((cell) => cell.degreeIndex)) + 1;
+  return replaceCells(pattern, minRowCount, (degree, column) => {
     const isTarget = cells.some(
       (cell) => cell.degreeIndex === degree && cell.columnIndex === column,
     );
     return isTarget ? isOn : isGridCellOn(pattern, degree, column);
   });
-  return { ...pattern, launchGrid };
 }
 
 /** Sets the cells shown for a scale of `degreeCount` degrees. Hidden cells keep their data. */
@@ -54,12 +55,10 @@ export function replaceShownCells(
   degreeCount: number,
   isCellOn: CellPredicate,
 ): Pattern {
-  const rowCount = Math.max(pattern.launchGrid.length, degreeCount);
-  const launchGrid = createLaunchGrid(rowCount, (degree, column) => {
+  return replaceCells(pattern, degreeCount, (degree, column) => {
     const isShown = degree < degreeCount && column < pattern.launchColumns;
     return isShown ? isCellOn(degree, column) : isGridCellOn(pattern, degree, column);
   });
-  return { ...pattern, launchGrid };
 }
 
 export function clearGrid(pattern: Pattern, degreeCount: number): Pattern {

@@ -5,7 +5,9 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { STOPPED_POSITION } from '../../hooks/use-playhead';
 import { RADII } from '../../theme/tokens';
 
-const STYLES = StyleSheet.create({ bar: { position: 'absolute', top: 0, bottom: 0 } });
+const STYLES = StyleSheet.create({
+  bar: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'none' },
+});
 
 interface PlayheadBarProps {
   playhead: SharedValue<number>;
@@ -15,7 +17,7 @@ interface PlayheadBarProps {
   width: number;
 }
 
-/** A bar of its parent's height behind the step or column that is sounding. */
+/** A translucent bar of its parent's height on the step or column that is sounding. */
 export function PlayheadBar({ playhead, left, width }: PlayheadBarProps): ReactElement {
   const positionStyle = useAnimatedStyle(() => ({
     opacity: playhead.get() === STOPPED_POSITION ? 0 : 1,
@@ -24,7 +26,7 @@ export function PlayheadBar({ playhead, left, width }: PlayheadBarProps): ReactE
   return (
     <Animated.View testID="playhead-bar" style={[STYLES.bar, { left, width }, positionStyle]}>
       <View
-        className="flex-1 bg-accent/15"
+        className="flex-1 bg-accent/[0.12]"
         style={{ borderRadius: Math.min(RADII.key, width / 3) }}
       />
     </Animated.View>

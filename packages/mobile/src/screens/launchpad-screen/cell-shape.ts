@@ -1,24 +1,17 @@
 import type { LaunchpadLayout } from '@kleisma/core';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { RADII } from '../../theme/tokens';
 
 const MIN_REGULAR_CELL_SIZE = 28;
 
-export interface CellShape {
-  width: number;
-  height: number;
-  margin: number;
-  borderRadius: number;
-}
+const SHAPE_STYLES = StyleSheet.create({
+  regular: { flex: 1, margin: 2, borderRadius: RADII.cell },
+  dense: { flex: 1, margin: 1, borderRadius: RADII.cell / 2 },
+});
 
-/** Returns the visible part of a touch area that is one row high and `width` wide. */
-export function getCellShape(layout: LaunchpadLayout, width: number): CellShape {
+/** Returns the style that insets a cell or a row header within the area that responds to touch. */
+export function getCellShapeStyle(layout: LaunchpadLayout): ViewStyle {
   const isDense = Math.min(layout.rowHeight, layout.columnWidth) < MIN_REGULAR_CELL_SIZE;
-  const margin = isDense ? 1 : 2;
-  return {
-    width: width - 2 * margin,
-    height: layout.rowHeight - 2 * margin,
-    margin,
-    borderRadius: isDense ? RADII.cell / 2 : RADII.cell,
-  };
+  return isDense ? SHAPE_STYLES.dense : SHAPE_STYLES.regular;
 }

@@ -1,5 +1,6 @@
 import {
   findHeaderDegree,
+  listIndices,
   listVisibleDegrees,
   type LaunchpadViewport,
   type PitchContext,
@@ -14,8 +15,8 @@ import { useDegreeCents } from '../../hooks/use-degree-cents';
 import { useHaptic } from '../../hooks/use-haptic';
 import { useLiveNotes } from '../../hooks/use-live-notes';
 import { usePointerTracking, type Pointer } from '../../hooks/use-pointer-tracking';
+import { ColumnGlow } from './column-glow';
 import { GridRow } from './grid-row';
-import { RowHeader } from './row-header';
 import { useCellStrokes } from './use-cell-strokes';
 
 interface PlayableGridProps extends LaunchpadViewport {
@@ -62,19 +63,25 @@ export function PlayableGrid({ context, playhead, ...viewport }: PlayableGridPro
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false}>
-        {listVisibleDegrees(viewport).map((degreeIndex) => {
-          const rowProps = {
-            degreeIndex,
-            cents: degreeCents[degreeIndex],
-            layout: viewport.layout,
-          };
-          return (
-            <View key={degreeIndex} className="flex-row">
-              <RowHeader {...rowProps} liveNotes={liveNotes} />
-              <GridRow {...rowProps} playhead={playhead} onToggle={strokes.toggleCell} />
-            </View>
-          );
-        })}
+        {listVisibleDegrees(viewport).map((degreeIndex) => (
+          <GridRow
+            key={degreeIndex}
+            degreeIndex={degreeIndex}
+            cents={degreeCents[degreeIndex]}
+            layout={viewport.layout}
+            liveNotes={liveNotes}
+            onToggle={strokes.toggleCell}
+          />
+        ))}
+        {listIndices(viewport.layout.columnCount).map((columnIndex) => (
+          <ColumnGlow
+            key={columnIndex}
+            columnIndex={columnIndex}
+            viewport={viewport}
+            degreeCents={degreeCents}
+            playhead={playhead}
+          />
+        ))}
       </View>
     </GestureDetector>
   );

@@ -1,9 +1,8 @@
-import { compileLayer, getSoundingCents, type PitchContext } from '@kleisma/core';
+import { compileLayer, getActivePattern, getSoundingCents, type PitchContext } from '@kleisma/core';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 
-import { usePattern } from '../../hooks/use-pattern';
+import { useStudio } from '../../hooks/use-studio';
 import { getPitchColor } from '../../theme/pitch-color';
 
 const STYLES = StyleSheet.create({
@@ -18,12 +17,8 @@ export const RailNoteMarks = memo(function RailNoteMarks({
   context: PitchContext;
 }): ReactElement {
   const maxDegreeIndex = context.scale.degrees.length - 1;
-  const usedDegrees = usePattern(
-    useShallow((pattern) => {
-      const notes = compileLayer(pattern, context, 'grid').flat();
-      return new Set(notes.map((note) => note.scaleStepIndex));
-    }),
-  );
+  const notes = compileLayer(useStudio(getActivePattern), context, 'grid').flat();
+  const usedDegrees = new Set(notes.map((note) => note.scaleStepIndex));
   return (
     <View style={STYLES.track}>
       {Array.from(usedDegrees, (degreeIndex) => (

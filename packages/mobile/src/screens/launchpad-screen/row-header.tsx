@@ -11,7 +11,7 @@ import { useIsKeySounding } from '../../hooks/use-live-notes';
 import type { LiveNotes } from '../../stores/live-notes';
 import { getPitchColor, getPitchTextColor, RESTING_PITCH_OPACITY } from '../../theme/pitch-color';
 import { COLORS, TEXT_SIZES } from '../../theme/tokens';
-import { getCellShape } from './cell-shape';
+import { getCellShapeStyle } from './cell-shape';
 
 interface RowHeaderProps {
   degreeIndex: number;
@@ -43,7 +43,7 @@ export const RowHeader = memo(function RowHeader({
       aria-label={t('degreeLabel', { degree: degreeIndex, cents: formatCents(cents) })}
       accessibilityState={{ selected: isSounding }}
       className={`items-center border border-transparent ${layout.isHeaderStacked ? 'justify-center' : 'flex-row justify-between px-1'}`}
-      style={[getCellShape(layout, layout.headerWidth), surfaceStyle]}
+      style={[getCellShapeStyle(layout), surfaceStyle]}
       {...getActivationProps(() => liveNotes.tapKey(scaleKey))}
     >
       <AppText

@@ -42,7 +42,6 @@ export function ScrollingGrid({ size }: { size: LayoutSize }): ReactElement {
   return (
     <View className="absolute inset-0 flex-row">
       <View className="flex-1">
-        <PlayheadBar playhead={playhead} left={layout.headerWidth} width={layout.columnWidth} />
         <ColumnNumbers layout={layout} />
         <PlayableGrid
           context={context}
@@ -50,6 +49,7 @@ export function ScrollingGrid({ size }: { size: LayoutSize }): ReactElement {
           lowestDegreeIndex={lowestDegreeIndex}
           playhead={playhead}
         />
+        <PlayheadBar playhead={playhead} left={layout.headerWidth} width={layout.columnWidth} />
         <EmptyGridHint left={layout.headerWidth} />
       </View>
       {hiddenRowCount > 0 && (

@@ -12,7 +12,9 @@ import { getRestingAppearance, getSoundingAppearance } from './step-appearance';
 import { StepFace } from './step-face';
 import { formatStepLabel } from './step-label';
 
-const STYLES = StyleSheet.create({ soundingFace: { position: 'absolute', inset: 2 } });
+const STYLES = StyleSheet.create({
+  soundingFace: { position: 'absolute', inset: 2, pointerEvents: 'none' },
+});
 
 interface StepCellProps {
   stepIndex: number;

@@ -25,15 +25,15 @@ export function StepFace({ stepNumber, step, appearance }: StepFaceProps): React
   const isLabelWide = step.degree >= 10 && step.octave !== 0;
   return (
     <View
-      className="flex-1 justify-between rounded-cell border border-transparent pb-1.5 pt-0.5"
+      className="flex-1 justify-between rounded-cell border border-transparent px-1 pb-1.5 pt-0.5"
       style={appearance.surfaceStyle}
     >
-      <AppText size="caption" color={appearance.numberColor} className="pl-1">
+      <AppText size="caption" color={appearance.numberColor}>
         {stepNumber}
       </AppText>
       {step.on && (
         <>
-          <View className="flex-row justify-center">
+          <View className="-mx-1 flex-row justify-center">
             <AppText size={isLabelWide ? 'body' : 'heading'} weight="semibold" style={degreeStyle}>
               {step.degree}
             </AppText>
@@ -43,15 +43,14 @@ export function StepFace({ stepNumber, step, appearance }: StepFaceProps): React
               </AppText>
             )}
           </View>
-          <View className="px-1">
-            <View
-              className="h-[3px] min-w-[3px] rounded-full"
-              style={{
-                width: `${(100 * step.velocity) / VELOCITY_RANGE.max}%`,
-                backgroundColor: appearance.velocityColor,
-              }}
-            />
-          </View>
+
+          <View
+            className="h-[3px] min-w-[3px] rounded-full"
+            style={{
+              width: `${(100 * step.velocity) / VELOCITY_RANGE.max}%`,
+              backgroundColor: appearance.velocityColor,
+            }}
+          />
         </>
       )}
     </View>
