@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 
-import { collectNameKeys, createUniqueName, findNameError, getNameKey } from './names';
+import {
+  collectNameKeys,
+  createNameAllocator,
+  createUniqueName,
+  findNameError,
+  getNameKey,
+} from './names';
 
 test.each(['Hüseyni', ' hüseyni ', 'HÜSEYNI', 'Hu\u0308seyni'])('%j duplicates Hüseyni', (name) => {
   const usedNameKeys = collectNameKeys([{ id: 'first', name: 'Hüseyni' }]);
@@ -40,4 +46,12 @@ test('createUniqueName returns a valid name for any text that is not blank', () 
       expect(findNameError(createUniqueName(text, usedNameKeys), usedNameKeys)).toBeNull();
     }),
   );
+});
+
+test('a name allocator skips the names of the records and its own earlier results', () => {
+  const allocateName = createNameAllocator([{ id: 'first', name: 'Rast 2' }]);
+
+  const names = ['Rast', 'Rast', 'RAST', 'Rast 3', 'Rast'].map(allocateName);
+
+  expect(names).toEqual(['Rast', 'Rast 3', 'RAST 4', 'Rast 3 2', 'Rast 5']);
 });

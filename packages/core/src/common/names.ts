@@ -39,6 +39,24 @@ function truncateName(name: string, maxLength: number): string {
   return name.length <= maxLength ? name : Array.from(name).slice(0, maxLength).join('').trimEnd();
 }
 
+/** Returns `normalizedName` within `MAX_NAME_LENGTH`, followed by `copyNumber` unless that is 1. */
+function formatNumberedName(normalizedName: string, copyNumber: number): string {
+  const suffix = copyNumber === 1 ? '' : ` ${copyNumber}`;
+  return truncateName(normalizedName, MAX_NAME_LENGTH - suffix.length) + suffix;
+}
+
+function findUnusedCopyNumber(
+  normalizedName: string,
+  usedNameKeys: ReadonlySet<string>,
+  minCopyNumber: number = 1,
+): number {
+  let copyNumber = minCopyNumber;
+  while (usedNameKeys.has(getNameKey(formatNumberedName(normalizedName, copyNumber)))) {
+    copyNumber += 1;
+  }
+  return copyNumber;
+}
+
 /**
  * Returns `baseName` truncated to `MAX_NAME_LENGTH`, with the lowest numeric suffix that makes it
  * unique.
@@ -47,10 +65,28 @@ function truncateName(name: string, maxLength: number): string {
  */
 export function createUniqueName(baseName: string, usedNameKeys: ReadonlySet<string>): string {
   const normalizedName = normalizeName(baseName);
-  let name = truncateName(normalizedName, MAX_NAME_LENGTH);
-  for (let copyNumber = 2; usedNameKeys.has(getNameKey(name)); copyNumber += 1) {
-    const suffix = ` ${copyNumber}`;
-    name = truncateName(normalizedName, MAX_NAME_LENGTH - suffix.length) + suffix;
-  }
-  return name;
+  return formatNumberedName(normalizedName, findUnusedCopyNumber(normalizedName, usedNameKeys));
+}
+
+/**
+ * Returns a `createUniqueName` for a batch: each result differs from the names of `records` and
+ * from every earlier result. It resumes from a name's last suffix, so a batch takes linear time.
+ */
+export function createNameAllocator(
+  records: Iterable<{ id: string; name: string }>,
+): (baseName: string) => string {
+  const usedNameKeys = collectNameKeys(records);
+  const lastCopyNumbers = new Map<string, number>();
+  return (baseName) => {
+    const firstName = truncateName(normalizeName(baseName), MAX_NAME_LENGTH);
+    const copyNumber = findUnusedCopyNumber(
+      firstName,
+      usedNameKeys,
+      lastCopyNumbers.get(firstName),
+    );
+    const name = formatNumberedName(firstName, copyNumber);
+    lastCopyNumbers.set(firstName, copyNumber);
+    usedNameKeys.add(getNameKey(name));
+    return name;
+  };
 }

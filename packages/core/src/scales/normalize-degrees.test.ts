@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { buildDegree } from '../../test-support/builders';
+import { isInRange, PERIOD_CENTS_RANGE } from '../common';
 import { createScalePitches, ROOT_DEGREE } from './degrees';
 import { normalizeDegrees } from './normalize-degrees';
 import { scalePitchesSchema } from './scale-schema';
@@ -41,7 +42,9 @@ test('any pitches and period normalize to valid scale pitches', () => {
       fc.tuple(termArbitrary, termArbitrary),
     )
     .map(buildDegree);
-  const periodArbitrary = pitchArbitrary.filter((period) => period.cents > 1);
+  const periodArbitrary = pitchArbitrary.filter((period) =>
+    isInRange(period.cents, PERIOD_CENTS_RANGE),
+  );
 
   fc.assert(
     fc.property(fc.array(pitchArbitrary), periodArbitrary, (pitches, period) => {

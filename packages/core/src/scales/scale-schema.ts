@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
-import { DEGREE_COUNT_RANGE } from '../common/limits';
+import { DEGREE_COUNT_RANGE, PERIOD_CENTS_RANGE } from '../common/limits';
+import { createNumberSchema } from '../common/range-schemas';
 
 export const degreeSchema = z.object({
   cents: z.number().nonnegative(),
@@ -24,7 +25,7 @@ function isAscendingWithinPeriod(pitches: { degrees: Degree[]; periodCents: numb
 export const scalePitchesSchema = z
   .object({
     degrees: z.array(degreeSchema).min(1).max(DEGREE_COUNT_RANGE.max),
-    periodCents: z.number().positive(),
+    periodCents: createNumberSchema(PERIOD_CENTS_RANGE),
     periodRatio: z
       .object({ ratioNum: z.int().positive(), ratioDen: z.int().positive() })
       .optional(),

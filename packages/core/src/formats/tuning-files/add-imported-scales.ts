@@ -1,5 +1,5 @@
 import { MAX_USER_SCALE_COUNT } from '../../common/limits';
-import { collectNameKeys, createUniqueName, getNameKey } from '../../common/names';
+import { createNameAllocator } from '../../common/names';
 import { haveSamePitches } from '../../scales/normalize-degrees';
 import type { Scale, ScalePitches } from '../../scales/scale-schema';
 import { createUserScale, type ScaleContent } from '../../scales/user-scale';
@@ -57,7 +57,7 @@ export function addImportedScales(
   createId: () => string,
   createdAt: string,
 ): { data: StudioData; outcomes: ImportOutcome[] } {
-  const usedNameKeys = collectNameKeys(data.userScales.values());
+  const allocateName = createNameAllocator(data.userScales.values());
   const pitchIndex: PitchIndex = new Map();
   for (const scale of data.userScales.values()) addToPitchIndex(pitchIndex, scale);
   const addedScales: Scale[] = [];
@@ -70,9 +70,8 @@ export function addImportedScales(
       return { status: 'refused', fileName, error: createScaleLimitError() };
     }
 
-    const name = createUniqueName(content.name, usedNameKeys);
+    const name = allocateName(content.name);
     const scale = createUserScale({ ...content, name }, createId(), createdAt);
-    usedNameKeys.add(getNameKey(name));
     addToPitchIndex(pitchIndex, scale);
     addedScales.push(scale);
     return { status: adjustments.length > 0 ? 'adjusted' : 'added', fileName, scale, adjustments };

@@ -85,6 +85,7 @@ describe('invalid files', () => {
     ['too few pitches', 't\n3\n3/2\n\n2/1', 'missingPitches', { lineNumber: 2, listedCount: 2 }],
     ['a unison period', 't\n2\n3/2\n1/1', 'invalidPeriod', { lineNumber: 4 }],
     ['a descending period', 't\n2\n3/4\n1/2', 'invalidPeriod', { lineText: '1/2' }],
+    ['a period of 13 octaves', 't\n2\n3/2\n15600.0', 'invalidPeriod', { max: 14_400 }],
     ['a count of 0', 't\n0\n', 'tooFewDegrees', { degreeCount: 1 }],
     ['only a period', 't\n1\n78.0', 'tooFewDegrees', { degreeCount: 1 }],
     ['73 degrees', createEqualStepsText(73), 'tooManyDegrees', { degreeCount: 73 }],

@@ -1,7 +1,7 @@
-import { DEGREE_COUNT_RANGE } from '../../common/limits';
+import { DEGREE_COUNT_RANGE, PERIOD_CENTS_RANGE } from '../../common/limits';
 import { isInRange } from '../../common/numbers';
 import { createScalePitches, ROOT_DEGREE } from '../../scales/degrees';
-import { normalizeDegrees, PITCH_TOLERANCE_CENTS } from '../../scales/normalize-degrees';
+import { normalizeDegrees } from '../../scales/normalize-degrees';
 import type { Degree, ScalePitches } from '../../scales/scale-schema';
 import { parseAbletonDirectives } from './parse-ableton-directives';
 import { parseScalaPitch } from './parse-scala-pitch';
@@ -54,8 +54,10 @@ function parsePitchList(sections: ScalaSections): { pitches: Degree[]; period: D
   }
 
   const period = listedPitches[pitchCount - 1];
-  if (period.cents < PITCH_TOLERANCE_CENTS) {
-    throw createLineError('invalidPeriod', pitchLines[pitchCount - 1], 'period must exceed 1/1');
+  if (!isInRange(period.cents, PERIOD_CENTS_RANGE)) {
+    const { min, max } = PERIOD_CENTS_RANGE;
+    const requirement = `period must be from ${min} to ${max} cents`;
+    throw createLineError('invalidPeriod', pitchLines[pitchCount - 1], requirement, { min, max });
   }
   return { pitches: [ROOT_DEGREE, ...listedPitches.slice(0, -1)], period };
 }
