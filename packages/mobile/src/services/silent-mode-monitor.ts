@@ -1,4 +1,4 @@
-import { NativeModules } from 'react-native';
+import { AppState, NativeModules } from 'react-native';
 import type * as VolumeManagerModule from 'react-native-volume-manager';
 
 import type { SilentModeMonitor, SilentModeState } from './app-services';
@@ -31,18 +31,25 @@ function subscribeToSilentMode(listener: (state: SilentModeState) => void): () =
     reportState();
   }
 
+  function readVolume(): void {
+    void VolumeManager.getVolume().then(setVolume);
+  }
+
   // The silent switch listener does nothing on Android, and the ringer listener nothing on iOS.
   const switchSubscription = VolumeManager.addSilentListener(({ isMuted }) => setIsSilent(isMuted));
   const ringerSubscription = VolumeManager.addRingerListener(({ mode }) =>
     setIsSilent(['SILENT', 'VIBRATE'].includes(mode)),
   );
   const volumeSubscription = VolumeManager.addVolumeListener(setVolume);
-  void VolumeManager.getVolume().then(setVolume);
+  // Volume changes in the background are not reported.
+  const appStateSubscription = AppState.addEventListener('change', readVolume);
+  readVolume();
 
   return () => {
     switchSubscription.remove();
     VolumeManager.removeRingerListener(ringerSubscription);
     volumeSubscription.remove();
+    appStateSubscription.remove();
   };
 }
 

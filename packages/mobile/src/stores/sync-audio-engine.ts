@@ -49,19 +49,14 @@ function holdWhileSounding(
 ): () => void {
   let releaseResource: (() => void) | null = null;
 
-  function setIsHeld(isHeld: boolean): void {
-    if (isHeld) {
+  return playbackStore.subscribe(() => {
+    if (isSoundingUnattended(playbackStore.getState())) {
       releaseResource ??= acquireResource();
     } else {
       releaseResource?.();
       releaseResource = null;
     }
-  }
-
-  const unsubscribe = playbackStore.subscribe(() =>
-    setIsHeld(isSoundingUnattended(playbackStore.getState())),
-  );
-  return combineCleanups([unsubscribe, () => setIsHeld(false)]);
+  });
 }
 
 function combineCleanups(cleanups: (() => void)[]): () => void {
@@ -71,6 +66,8 @@ function combineCleanups(cleanups: (() => void)[]): () => void {
 /** Synchronizes the audio engine and the stores. Returns the function that stops doing so. */
 export function syncAudioEngine(services: AppServices, stores: AppStores): () => void {
   return combineCleanups([
+    // Without the app, nothing could stop the sound. This also releases what is held below.
+    stores.playbackStore.getState().stopAll,
     syncEngineState(services.audioEngine, stores),
     holdWhileSounding(services.acquireWakeLock, stores),
     holdWhileSounding(services.acquireAudioFocus, stores),
