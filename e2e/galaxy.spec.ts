@@ -7,6 +7,7 @@ import {
   getField,
   hasTextPixels,
   saveDraftAs,
+  startPinch,
   tapDot,
   zoomWithButton,
 } from './support/galaxy';
@@ -71,15 +72,24 @@ test('a drag to the left moves the camera right', async ({ page }) => {
   const touchscreen = await createTouchscreen(page);
   const { x, y } = await getElementPoint(getField(page), 0.9);
 
-  // Two fingers, because on a slow machine one would rest long enough to be a long press.
-  await touchscreen.pressFingers([y, y + 60].map((fingerY) => ({ x, y: fingerY })));
-  await touchscreen.moveFingers(
-    [y, y + 60].map((fingerY) => ({ x: x - 280, y: fingerY })),
-    16,
-  );
+  await touchscreen.pressFingers([{ x, y }]);
+  await touchscreen.moveFingers([{ x: x - 280, y }], 16);
   await touchscreen.releaseFingers();
 
   await expect.poll(() => getMinimapOffsetX(page)).toBeGreaterThan(10);
+});
+
+test('a pinch on a dot keeps that dot under the fingers', async ({ page }) => {
+  await openApp(page);
+  const point = await getDotPoint(page, '4/3');
+
+  const pinch = await startPinch(page, point);
+  await pinch.spreadFingers(4, 8);
+  await pinch.releaseFingers();
+  await expect(getButton(page, '80 intervals')).toBeVisible();
+  await page.touchscreen.tap(point.x, point.y);
+
+  await expect(page.getByText('Perfect fourth')).toBeVisible();
 });
 
 test('a tap on the minimap moves the camera there', async ({ page }) => {

@@ -3,7 +3,7 @@ import { getIntervalDot } from '@kleisma/core/test-support/galaxy';
 import { expect, type Page, type PageScreenshotOptions } from '@playwright/test';
 
 import { getButton, getControl } from './app';
-import { createTouchscreen, getElementPoint } from './touch';
+import { createTouchscreen, getElementPoint, type Point } from './touch';
 
 /** The distances between two fingers at which Gesture Handler begins and recognizes a pinch. */
 const PINCH_SPANS = { down: 2, begun: 34, recognized: 50 };
@@ -14,7 +14,7 @@ export function getField(page: Page) {
   return getControl(page, 'img', 'Interval galaxy');
 }
 
-export function getZoomControl(page: Page) {
+function getZoomControl(page: Page) {
   return getControl(page, 'group', 'Zoom');
 }
 
@@ -36,9 +36,9 @@ export async function tapDot(page: Page, ratio: string, camera: Camera = INITIAL
   await page.getByText(`${ratio} · `).first().waitFor();
 }
 
-/** Starts a pinch at the centre of the field. `spreadFingers` takes the pinch's total scale. */
-export async function startPinch(page: Page) {
-  const center = await getElementPoint(getField(page));
+/** `focalPoint` defaults to the centre of the field. `spreadFingers` takes the total scale. */
+export async function startPinch(page: Page, focalPoint?: Point) {
+  const center = focalPoint ?? (await getElementPoint(getField(page)));
   const touchscreen = await createTouchscreen(page);
 
   function listFingerPoints(span: number) {

@@ -13,6 +13,7 @@ interface BannerProps {
   message: string;
   icon: IconName;
   iconColor?: ColorName;
+  maxLineCount?: number;
   action?: { label: string; onPress: () => void };
   onDismiss?: () => void;
 }
@@ -22,6 +23,7 @@ export function Banner({
   message,
   icon,
   iconColor = 'warning',
+  maxLineCount,
   action,
   onDismiss,
 }: BannerProps): ReactElement {
@@ -33,7 +35,7 @@ export function Banner({
       className="min-h-[46px] flex-row items-center gap-2.5 border-b border-divider bg-panelBackground py-1 pl-4 pr-2"
     >
       <Icon name={icon} size={16} color={iconColor} />
-      <AppText size="detail" className="flex-1">
+      <AppText size="detail" numberOfLines={maxLineCount} className="flex-1">
         {message}
       </AppText>
       {action && <Button label={action.label} onPress={action.onPress} />}

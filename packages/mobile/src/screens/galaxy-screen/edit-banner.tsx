@@ -18,6 +18,7 @@ export function EditBanner(): ReactElement | null {
       icon="edit-2"
       iconColor="detailText"
       message={t(sourceScale.builtIn ? 'editingCopy' : 'editing', { name: sourceScale.name })}
+      maxLineCount={2}
       action={{ label: t('common:actions.cancel'), onPress: () => void replaceDraft(EMPTY_DRAFT) }}
     />
   );

@@ -36,6 +36,8 @@ export function FieldControls({ camera, viewport }: FieldControlsProps): ReactEl
   const isNarrowScreen = useIsNarrowScreen();
   const listHelpProps = useHelpProps(t('intervalList.help'));
   const zoomLevel = useZoomLevel(camera);
+  const intervalCount = listIntervalPoints(zoomLevel).length;
+  const intervalCountText = t('intervalCount', { count: intervalCount });
 
   function stepZoom(requestedZoom: number): void {
     const direction = requestedZoom > zoomLevel ? 'in' : 'out';
@@ -51,8 +53,9 @@ export function FieldControls({ camera, viewport }: FieldControlsProps): ReactEl
       )}
       <View style={STYLES.row} className="absolute inset-x-4 bottom-2.5 flex-row gap-1.5">
         <Button
-          icon={isNarrowScreen ? undefined : 'list'}
-          label={t('intervalCount', { count: listIntervalPoints(zoomLevel).length })}
+          icon="list"
+          label={isNarrowScreen ? String(intervalCount) : intervalCountText}
+          aria-label={intervalCountText}
           onPress={() => navigation.navigate('IntervalList', { zoom: zoomLevel })}
           className="shrink"
           {...listHelpProps}

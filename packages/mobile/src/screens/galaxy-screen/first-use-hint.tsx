@@ -8,11 +8,10 @@ import { Icon } from '../../components/icon';
 import { IconButton } from '../../components/icon-button';
 import { GALAXY_GESTURES } from './galaxy-gestures';
 
-/** Leaves the top-right corner free for the minimap. */
 export function FirstUseHint({ onDismiss }: { onDismiss: () => void }): ReactElement {
   const { t } = useTranslation('galaxy');
   return (
-    <Card className="ml-4 mr-[90px] mt-3 flex-row items-start self-start pl-3">
+    <Card className="mx-4 mt-3 flex-row items-start self-start pl-3">
       <View className="shrink gap-0.5 py-2">
         {GALAXY_GESTURES.map(({ gestureName, icon }) => (
           <View key={gestureName} className="flex-row items-center gap-2">

@@ -14,7 +14,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import { useStudio } from '../../hooks/use-studio';
 import { GalaxyCanvas } from './canvas/galaxy-canvas';
 import { useCameraGesture } from './use-camera-gesture';
-import { useDotGesture } from './use-dot-gesture';
+import { useDotGestures } from './use-dot-gestures';
 import type { DotHighlight } from './use-dot-highlight';
 
 interface GalaxyFieldProps {
@@ -33,10 +33,18 @@ export function GalaxyField({ onTouchDegree, ...canvasProps }: GalaxyFieldProps)
   const sourceScale = useStudio(findDraftSourceScale);
   const dots = useMemo(() => listGalaxyDots(draft, sourceScale), [draft, sourceScale]);
   const cameraGesture = useCameraGesture(camera, viewport);
-  const dotGesture = useDotGesture({ dots, camera, viewport, highlight, onTouchDegree });
+  const { tapGesture, longPressGesture } = useDotGestures({
+    dots,
+    camera,
+    viewport,
+    highlight,
+    onTouchDegree,
+  });
+  // The long press is outside the race, so that a finger that rests first can still pan or pinch.
+  const gesture = Gesture.Simultaneous(longPressGesture, Gesture.Race(cameraGesture, tapGesture));
 
   return (
-    <GestureDetector gesture={Gesture.Race(cameraGesture, dotGesture)}>
+    <GestureDetector gesture={gesture}>
       <View
         accessible
         role="img"

@@ -1,10 +1,10 @@
 import { INITIAL_CAMERA, ROOT_DEGREE, type Degree } from '@kleisma/core';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { useLayoutSize } from '../../hooks/use-layout-size';
-import { useSetting, useUpdateSettings } from '../../hooks/use-studio';
+import { useSetting, useStudio, useUpdateSettings } from '../../hooks/use-studio';
 import { EditBanner } from './edit-banner';
 import { FieldControls } from './field-controls';
 import { FirstUseHint } from './first-use-hint';
@@ -20,6 +20,12 @@ export function GalaxyScreen(): ReactElement {
   const updateSettings = useUpdateSettings();
   const camera = useSharedValue(INITIAL_CAMERA);
   const highlight = useDotHighlight();
+  const sourceScaleId = useStudio((data) => data.draft.sourceScaleId);
+
+  // A scale that is loaded for editing is shown whole.
+  useEffect(() => {
+    if (sourceScaleId !== null) camera.set(INITIAL_CAMERA);
+  }, [camera, sourceScaleId]);
 
   const showDegree = useCallback(
     (degree: Degree) => {
@@ -42,12 +48,12 @@ export function GalaxyScreen(): ReactElement {
             onTouchDegree={showDegree}
           />
         )}
+        {viewport && <FieldControls camera={camera} viewport={viewport} />}
         {isHintDismissed ? (
           <IntervalReadout degree={touchedDegree} />
         ) : (
           <FirstUseHint onDismiss={() => updateSettings({ isGalaxyHintDismissed: true })} />
         )}
-        {viewport && <FieldControls camera={camera} viewport={viewport} />}
       </View>
       <DraftTray highlight={highlight} onTouchDegree={showDegree} />
     </View>

@@ -9,7 +9,7 @@ import { useStores } from '../../hooks/app-context';
  * resolves to whether the draft was replaced.
  */
 export function useReplaceDraft(): (draft: Draft) => Promise<boolean> {
-  const { t } = useTranslation('galaxy');
+  const { t } = useTranslation(['galaxy', 'common']);
   const { studioStore } = useStores();
   const { requestConfirmation } = useDialogs();
 
@@ -22,7 +22,7 @@ export function useReplaceDraft(): (draft: Draft) => Promise<boolean> {
         message: sourceScale
           ? t('discardDraft.editedScaleMessage', { name: sourceScale.name })
           : t('discardDraft.newScaleMessage', { degreeCount: data.draft.degrees.length }),
-        confirmLabel: t('discard'),
+        confirmLabel: t('common:actions.discard'),
         isDestructive: true,
       });
       if (!isConfirmed) return false;

@@ -7,12 +7,11 @@ import {
   type NameErrorCode,
   type StudioData,
 } from '@kleisma/core';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { useDialogs } from '../../dialogs/use-dialogs';
+import { useDiscardGuard } from '../../hooks/use-discard-guard';
 import { useShowMyScales } from '../../hooks/use-show-my-scales';
 import { useToast } from '../../hooks/use-toast';
 import { i18n } from '../../locales/i18n';
@@ -53,32 +52,18 @@ function findFormErrors(values: FormValues, data: StudioData): FormErrors {
 /** `data` is the stored data when the sheet opened. Closing with typed text asks first. */
 export function useSaveScaleForm(data: StudioData): SaveScaleForm {
   const { t } = useTranslation('galaxy');
-  const navigation = useNavigation();
-  const { requestConfirmation } = useDialogs();
   const saveDraft = useSaveDraft();
   const showMyScales = useShowMyScales();
   const showToast = useToast();
   const [initialValues] = useState(() => getInitialValues(data));
   const [values, setValues] = useState(initialValues);
   const [errors, setErrors] = useState<FormErrors>({ name: null, tradition: null });
+  // Blocks a second press of Save, which would save the emptied draft.
   const isSubmitted = useRef(false);
 
   const hasTypedText =
     values.name !== initialValues.name || values.tradition !== initialValues.tradition;
-
-  function confirmDiscard(): Promise<boolean> {
-    Keyboard.dismiss();
-    return requestConfirmation({
-      title: t('save.discardTitle'),
-      message: t('save.discardMessage'),
-      confirmLabel: t('discard'),
-      isDestructive: true,
-    });
-  }
-
-  usePreventRemove(hasTypedText, async ({ data: { action } }) => {
-    if (isSubmitted.current || (await confirmDiscard())) navigation.dispatch(action);
-  });
+  const disableDiscardGuard = useDiscardGuard(hasTypedText, t('save.discardMessage'));
 
   function changeValue(fieldName: FieldName, text: string): void {
     setValues({ ...values, [fieldName]: text });
@@ -98,6 +83,7 @@ export function useSaveScaleForm(data: StudioData): SaveScaleForm {
     });
     isSubmitted.current = savedScale !== null;
     if (savedScale === null) return;
+    disableDiscardGuard();
     showMyScales(savedScale.id);
     showToast(t('save.saved', { name: savedScale.name }), 'success');
   }

@@ -17,6 +17,7 @@ const DISABLED_OPACITY = 0.22;
 const SPOKE_OPACITY = 0.5;
 /** The offset and radius of a dot's specular spot, as fractions of the dot's radius. */
 const SPECULAR = { offset: 0.24, radius: 0.85 };
+const MIN_SPECULAR_DOT_RADIUS = 5;
 
 /** These two take the colour of each dot in turn. */
 const HUE_FILL_PAINT = createFillPaint(COLORS.accent);
@@ -73,7 +74,7 @@ export function drawDots(canvas: SkCanvas, screenDots: readonly ScreenDot[]): vo
     drawShape(canvas, screenDot, screenDot.radius, paint);
   }
   for (const { x, y, radius, dot } of screenDots) {
-    if (dot.isDisabled || dot.isMarker) continue;
+    if (dot.isDisabled || dot.isMarker || radius < MIN_SPECULAR_DOT_RADIUS) continue;
     const offset = radius * SPECULAR.offset;
     drawGlow(canvas, x - offset, y - offset, radius * SPECULAR.radius, SPECULAR_PAINT);
   }

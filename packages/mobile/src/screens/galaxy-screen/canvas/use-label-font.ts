@@ -17,16 +17,18 @@ interface LabelFont {
 /** `drawText` applies no kerning, so a label is as wide as its characters together. */
 function createLabelFont(font: SkFont, fontSize: number): LabelFont {
   font.setLinearMetrics(true);
-  const characterWidths = Object.fromEntries(
-    [...LABEL_CHARACTERS].map((character) => [character, font.getTextWidth(character)]),
-  );
+  // `getTextWidth` truncates each width to an integer on iOS and Android.
+  const characterWidths = font.getGlyphWidths(font.getGlyphIDs(LABEL_CHARACTERS));
   const labelsByCents = new Map<number, MeasuredLabel>();
 
   function measureLabel(cents: number): MeasuredLabel {
     const cachedLabel = labelsByCents.get(cents);
     if (cachedLabel) return cachedLabel;
     const text = formatCents(cents);
-    const width = [...text].reduce((sum, character) => sum + characterWidths[character], 0);
+    const width = [...text].reduce(
+      (sum, character) => sum + characterWidths[LABEL_CHARACTERS.indexOf(character)],
+      0,
+    );
     const label = { text, width, height: fontSize };
     labelsByCents.set(cents, label);
     return label;

@@ -7,10 +7,11 @@ import {
   type Vector,
   type Viewport,
 } from '@kleisma/core';
-import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { Gesture, type LongPressGesture, type TapGesture } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { useIntervalActions } from '../../hooks/use-interval-actions';
+import { MIN_PAN_DISTANCE } from './use-camera-gesture';
 import type { DotHighlight } from './use-dot-highlight';
 
 const LONG_PRESS_MS = 350;
@@ -23,8 +24,13 @@ interface DotGestureOptions {
   onTouchDegree: (degree: Degree) => void;
 }
 
+interface DotGestures {
+  tapGesture: TapGesture;
+  longPressGesture: LongPressGesture;
+}
+
 /** Returns the tap and long-press gestures. They run on the JS thread, with audio and the store. */
-export function useDotGesture(options: DotGestureOptions): ComposedGesture {
+export function useDotGestures(options: DotGestureOptions): DotGestures {
   const { dots, camera, viewport, highlight, onTouchDegree } = options;
   const { toggleInterval, holdInterval, releaseInterval } = useIntervalActions();
 
@@ -35,6 +41,7 @@ export function useDotGesture(options: DotGestureOptions): ComposedGesture {
   const tapGesture = Gesture.Tap()
     .withTestId('galaxy-tap')
     .runOnJS(true)
+    .maxDuration(LONG_PRESS_MS)
     .onStart((event) => {
       const degree = findTouchedDegree(event);
       if (!degree) return;
@@ -47,8 +54,7 @@ export function useDotGesture(options: DotGestureOptions): ComposedGesture {
     .withTestId('galaxy-long-press')
     .runOnJS(true)
     .minDuration(LONG_PRESS_MS)
-    // Before activation a moving finger starts the pan. Afterwards it must not end the sound.
-    .maxDistance(Math.hypot(viewport.width, viewport.height))
+    .maxDistance(MIN_PAN_DISTANCE)
     .onStart((event) => {
       const degree = findTouchedDegree(event);
       if (!degree) return;
@@ -61,5 +67,5 @@ export function useDotGesture(options: DotGestureOptions): ComposedGesture {
       highlight.fadeHighlight();
     });
 
-  return Gesture.Race(tapGesture, longPressGesture);
+  return { tapGesture, longPressGesture };
 }
