@@ -6,6 +6,8 @@ import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { registerRootComponent } from 'expo';
 
+import { scrollRowWithWheel } from './wheel-scrolling';
+
 /** React's development build enumerates changed props, and hangs on CanvasKit's heap views. */
 function hideCanvasKitHeapViews(): void {
   for (const key of Object.keys(CanvasKit).filter((name) => name.startsWith('HEAP'))) {
@@ -21,4 +23,5 @@ async function startPreview(): Promise<void> {
   registerRootComponent(PreviewRoot);
 }
 
+window.addEventListener('wheel', scrollRowWithWheel, { passive: false });
 void startPreview();

@@ -1,4 +1,4 @@
-body {
+#root {
   background: #1c1c20;
   color-scheme: dark;
   user-select: none;

@@ -77,7 +77,7 @@ export function TuningSheet({ route }: StaticScreenProps<{ scaleId: string }>): 
                   {getErrorText(override ?? autoTuningId)}
                 </AppText>
               }
-              className={isSelected ? 'bg-controlBackground' : 'bg-transparent'}
+              className={isSelected ? 'bg-accent/5' : 'bg-transparent'}
               onPress={() => selectOverride(override)}
             />
           );
