@@ -70,7 +70,7 @@ export function ExploreTuningsScreen({ route }: ExploreTuningsScreenProps): Reac
             label={t('family')}
             options={TUNING_FAMILY_IDS.map((value) => ({ value, label: t(`${value}.name`) }))}
             value={settings.familyId}
-            className="mx-4 mb-1 mt-2"
+            className="mx-4 mb-1 mt-1.5"
             onChange={(familyId) => changeSettings({ familyId })}
           />
         </>

@@ -12,7 +12,7 @@ import type { TuningDescription } from './describe-tuning';
 /** The circle takes this fraction of the height that the main control, keys and buttons leave. */
 const CIRCLE_HEIGHT_FRACTION = 0.4;
 const RESERVED_HEIGHT = 240;
-const CIRCLE_SIZE_RANGE = { min: 108, max: 300 };
+const CIRCLE_SIZE_RANGE = { min: 104, max: 300 };
 
 /** The display font's default figures are lower-case, which misaligns a name such as 17-EDO. */
 const LINING_FIGURES_STYLE: TextStyle = { fontVariant: ['lining-nums'] };

@@ -2,7 +2,7 @@ import { createPitchForm, haveSameFormText, readPitchForm, setPeriodText } from 
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { Button } from '../../components/button';
 import { FormScrollView } from '../../components/form-scroll-view';
@@ -38,6 +38,7 @@ export function TypePitchesScreen({ route: { params } }: TypePitchesScreenProps)
   const disableDiscardGuard = useDiscardGuard(!haveSameFormText(form, initialForm));
 
   async function submitForm(): Promise<void> {
+    Keyboard.dismiss();
     if (reading.problem) {
       showToast(formatFormProblem(reading.problem), 'error');
       return;
@@ -47,8 +48,8 @@ export function TypePitchesScreen({ route: { params } }: TypePitchesScreenProps)
 
     disableDiscardGuard();
     showToast(t('savedToast', { name: savedScale.name }), 'success');
-    if (savedScale.id === sourceScale?.id) navigation.goBack();
-    else showMyScales(savedScale.id);
+    if (savedScale.id !== sourceScale?.id) showMyScales(savedScale.id);
+    else if (navigation.isFocused()) navigation.goBack();
   }
 
   return (

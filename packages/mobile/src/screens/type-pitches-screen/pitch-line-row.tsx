@@ -1,15 +1,14 @@
 import type { PitchLine, PitchTextError } from '@kleisma/core';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInputKeyPressEvent } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '../../components/app-text';
-import { AppTextInput } from '../../components/app-text-input';
 import { ErrorText } from '../../components/error-text';
 import { IconButton } from '../../components/icon-button';
-import { PITCH_INPUT_PROPS } from '../../components/pitch-input-props';
 import { formatLineError } from './format-reading';
 import { LinePitchButton } from './line-pitch-button';
+import { PitchLineInput } from './pitch-line-input';
 import type { LineEditor } from './use-line-editor';
 
 /** The reading arrives as separate values, so that a keystroke re-renders no other valid row. */
@@ -40,12 +39,6 @@ export const PitchLineRow = memo(function PitchLineRow({
   // Every ratio is invalid while it is half typed.
   const visibleError = isFocused ? null : error;
 
-  function handleKeyPress(event: TextInputKeyPressEvent): void {
-    if (event.nativeEvent.key !== 'Backspace' || line.text !== '') return;
-    event.preventDefault();
-    editor.removeLineBackward(lineIndex);
-  }
-
   return (
     <View
       className={`border-t border-divider ${isFocused ? 'bg-controlBackground' : 'bg-transparent'}`}
@@ -60,23 +53,12 @@ export const PitchLineRow = memo(function PitchLineRow({
         >
           {lineNumber}
         </AppText>
-        <AppTextInput
-          {...PITCH_INPUT_PROPS}
-          ref={(input) => editor.registerInput(line.id, input)}
+        <PitchLineInput
+          line={line}
+          lineIndex={lineIndex}
+          editor={editor}
           aria-label={t('line', { lineNumber })}
-          value={line.text}
           placeholder={isLast ? t('linePlaceholder') : undefined}
-          // A single-line input would replace the line breaks of pasted text with spaces.
-          multiline
-          scrollEnabled={false}
-          submitBehavior="submit"
-          returnKeyType="next"
-          className="py-3"
-          onChangeText={(text) => editor.changeText(lineIndex, text)}
-          onSubmitEditing={({ nativeEvent }) =>
-            editor.changeText(lineIndex, `${nativeEvent.text}\n`)
-          }
-          onKeyPress={handleKeyPress}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
         />
@@ -98,7 +80,7 @@ export const PitchLineRow = memo(function PitchLineRow({
         )}
       </View>
       {(visibleError !== null || note !== null) && (
-        <View className="-mt-1.5 pb-2.5 pl-10 pr-3">
+        <View className="-mt-1 pb-2.5 pl-10 pr-3">
           {visibleError ? (
             <ErrorText message={formatLineError(lineIndex, visibleError)} />
           ) : (

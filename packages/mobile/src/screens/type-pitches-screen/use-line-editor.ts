@@ -1,13 +1,13 @@
 import { PitchFormError, removePitchLine, setPitchLineText, type PitchForm } from '@kleisma/core';
 import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
 
 import { useStableCallback } from '../../hooks/use-stable-callback';
 import { useToast } from '../../hooks/use-toast';
 
 export interface LineEditor {
-  registerInput: (lineId: number, input: TextInput | null) => void;
+  /** Returns the function that unregisters the line. */
+  registerLine: (lineId: number, focusLineEnd: () => void) => () => void;
   changeText: (lineIndex: number, text: string) => void;
   removeLine: (lineIndex: number) => void;
   /** Handles Backspace in an empty line: removes it and focuses the line above. */
@@ -18,24 +18,26 @@ export interface LineEditor {
 export function useLineEditor(form: PitchForm, onChange: (form: PitchForm) => void): LineEditor {
   const { t } = useTranslation('typePitches');
   const showToast = useToast();
-  const inputsByLineId = useRef(new Map<number, TextInput | null>());
+  const focusCallbacksByLineId = useRef(new Map<number, () => void>());
   const pendingFocusLineId = useRef<number | null>(null);
 
   // A new line can be focused only after the render that mounts it.
   useLayoutEffect(() => {
     if (pendingFocusLineId.current === null) return;
-    inputsByLineId.current.get(pendingFocusLineId.current)?.focus();
+    focusCallbacksByLineId.current.get(pendingFocusLineId.current)?.();
     pendingFocusLineId.current = null;
   }, [form]);
 
-  const registerInput = useCallback((lineId: number, input: TextInput | null) => {
-    inputsByLineId.current.set(lineId, input);
+  const registerLine = useCallback((lineId: number, focusLineEnd: () => void) => {
+    focusCallbacksByLineId.current.set(lineId, focusLineEnd);
+    return () => focusCallbacksByLineId.current.delete(lineId);
   }, []);
 
   const changeText = useStableCallback((lineIndex: number, text: string) => {
     try {
       const edit = setPitchLineText(form, lineIndex, text);
-      pendingFocusLineId.current = edit.cursorLineId;
+      const hasLeftLine = edit.cursorLineId !== form.lines[lineIndex].id;
+      if (hasLeftLine) pendingFocusLineId.current = edit.cursorLineId;
       onChange(edit.form);
     } catch (error) {
       if (!(error instanceof PitchFormError)) throw error;
@@ -50,12 +52,12 @@ export function useLineEditor(form: PitchForm, onChange: (form: PitchForm) => vo
   const removeLineBackward = useStableCallback((lineIndex: number) => {
     if (lineIndex === 0) return;
     // Focus moves first: unmounting the focused input would close the keyboard.
-    inputsByLineId.current.get(form.lines[lineIndex - 1].id)?.focus();
+    focusCallbacksByLineId.current.get(form.lines[lineIndex - 1].id)?.();
     removeLine(lineIndex);
   });
 
   return useMemo(
-    () => ({ registerInput, changeText, removeLine, removeLineBackward }),
-    [registerInput, changeText, removeLine, removeLineBackward],
+    () => ({ registerLine, changeText, removeLine, removeLineBackward }),
+    [registerLine, changeText, removeLine, removeLineBackward],
   );
 }
