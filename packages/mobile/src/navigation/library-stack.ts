@@ -9,7 +9,8 @@ import { SettingsScreen } from '../screens/settings-screen';
 import { TypePitchesScreen } from '../screens/type-pitches-screen';
 
 export const LibraryStack = createNativeStackNavigator({
-  screenOptions: { headerShown: false },
+  // From iOS 26 the back swipe covers the whole screen, where it competes with sliders and keys.
+  screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
   screens: {
     ScaleList: LibraryScreen,
     ScaleDetail: ScaleDetailScreen,

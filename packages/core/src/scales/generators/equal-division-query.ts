@@ -1,9 +1,9 @@
-import { DEGREE_COUNT_RANGE } from '../../common/limits';
+import { DEGREE_COUNT_RANGE, PERIOD_CENTS_RANGE } from '../../common/limits';
 import { isInRange } from '../../common/numbers';
 import { createCentsDegree, createRatioDegree } from '../degrees';
 import type { Degree } from '../scale-schema';
 import type { EqualDivision } from './equal-division';
-import { NAMED_PERIODS, TYPED_PERIOD_CENTS_RANGE } from './periods';
+import { NAMED_PERIODS } from './periods';
 
 const SEPARATOR_PATTERN = /[\s\-‐-―−()]/g;
 const OCTAVE_SUFFIX_PATTERN = /^(edo|tet|et|(tone)?equal(temperament)?)$/;
@@ -38,7 +38,7 @@ export function parseEqualDivisionQuery(query: string): EqualDivision | null {
   const period = parsePeriodSuffix(match[2]);
   const isValid =
     period !== null &&
-    isInRange(period.cents, TYPED_PERIOD_CENTS_RANGE) &&
+    isInRange(period.cents, PERIOD_CENTS_RANGE) &&
     isInRange(divisionCount, DEGREE_COUNT_RANGE);
   return isValid ? { divisionCount, period } : null;
 }

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { buildDegree } from '../../../test-support/builders';
 import { listStepCents } from '../../../test-support/pitch-lists';
+import { PERIOD_CENTS_RANGE } from '../../common/limits';
 import { createEqualDivisionPitches, formatEqualDivisionName } from './equal-division';
 
 test('degree 1 of 17-EDO is 70.588 cents', () => {
@@ -18,7 +19,7 @@ test('an equal division keeps the ratio of its period', () => {
 
 test('every step of an equal division is the period divided by divisionCount', () => {
   const divisionCounts = fc.integer({ min: 2, max: 72 });
-  const periods = fc.double({ min: 10, max: 9600, noNaN: true }).map(buildDegree);
+  const periods = fc.double({ ...PERIOD_CENTS_RANGE, noNaN: true }).map(buildDegree);
 
   fc.assert(
     fc.property(divisionCounts, periods, (divisionCount, period) => {

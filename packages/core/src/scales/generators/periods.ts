@@ -15,9 +15,6 @@ type NamedPeriodId = keyof typeof NAMED_PERIODS;
 
 export const NAMED_PERIOD_IDS = Object.keys(NAMED_PERIODS) as NamedPeriodId[];
 
-/** From a tenth of a semitone to eight octaves. */
-export const TYPED_PERIOD_CENTS_RANGE = { min: 10, max: 9600 } as const;
-
 export function findNamedPeriodId(period: Degree): NamedPeriodId | null {
   return NAMED_PERIOD_IDS.find((id) => isSamePitch(NAMED_PERIODS[id].cents, period.cents)) ?? null;
 }

@@ -88,7 +88,7 @@ test('a single-digit period is a ratio', () => {
   expect(parsePeriodText('3')).toEqual(buildDegree([3, 1]));
 });
 
-test.each(['1/1', '2/3', '0', '9.9', '9601'])('the period %j is out of range', (text) => {
+test.each(['1/1', '2/3', '0', '9.9', '14401'])('the period %j is out of range', (text) => {
   expect(tryParseText(parsePeriodText, text).code).toBe('periodOutOfRange');
 });
 

@@ -1,8 +1,8 @@
 import { CoreError, type ErrorValues } from '../../common/core-error';
+import { PERIOD_CENTS_RANGE } from '../../common/limits';
 import { convertToLatinDigits, isInRange, parseDecimal } from '../../common/numbers';
 import { convertRatioToCents, OCTAVE_CENTS } from '../../tuning/cents';
 import { createCentsDegree, createRatioDegree, hasRatio } from '../degrees';
-import { TYPED_PERIOD_CENTS_RANGE } from '../generators/periods';
 import type { Degree } from '../scale-schema';
 
 /** Twenty octaves in either direction. */
@@ -17,7 +17,7 @@ const REQUIREMENTS = {
   frequency: 'be an interval, not a frequency',
   severalPitches: 'hold one pitch',
   pitchOutOfRange: 'be within PITCH_CENTS_RANGE',
-  periodOutOfRange: 'be within TYPED_PERIOD_CENTS_RANGE',
+  periodOutOfRange: 'be within PERIOD_CENTS_RANGE',
 };
 
 type PitchTextErrorCode = keyof typeof REQUIREMENTS;
@@ -111,12 +111,12 @@ export function parsePitchText(text: string): Degree {
 /**
  * Parses a typed period. A single digit is a ratio, because it is too small a period in cents.
  *
- * @throws PitchTextError if `text` is not a pitch within `TYPED_PERIOD_CENTS_RANGE`.
+ * @throws PitchTextError if `text` is not a pitch within `PERIOD_CENTS_RANGE`.
  */
 export function parsePeriodText(text: string): Degree {
   const period = parsePitchText(text.trim().replace(/^[1-9]$/, '$&/1'));
-  if (!isInRange(period.cents, TYPED_PERIOD_CENTS_RANGE)) {
-    throw new PitchTextError('periodOutOfRange', text, TYPED_PERIOD_CENTS_RANGE);
+  if (!isInRange(period.cents, PERIOD_CENTS_RANGE)) {
+    throw new PitchTextError('periodOutOfRange', text, PERIOD_CENTS_RANGE);
   }
   return { ...period, label: null };
 }
