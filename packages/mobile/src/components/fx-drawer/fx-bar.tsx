@@ -2,17 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useHelpProps } from '../../hooks/use-help-props';
-import { useSetting } from '../../hooks/use-studio';
 import { AppText } from '../app-text';
 import { Icon } from '../icon';
 import { Touchable } from '../touchable';
 import { formatFxValue } from './format-fx-value';
+import { useDebouncedFx } from './use-debounced-fx';
 
 /** The collapsed FX drawer: a bar with a summary of the values. */
 export function FxBar({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation('fx');
   const helpProps = useHelpProps(t('help'));
-  const fx = useSetting('fx');
+  const fx = useDebouncedFx();
   const summary = t('summary', {
     cutoff: formatFxValue('cutoffHz', fx.cutoffHz),
     room: formatFxValue('reverbSize', fx.reverbSize),

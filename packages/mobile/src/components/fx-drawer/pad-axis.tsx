@@ -12,7 +12,8 @@ import { getAdjustableProps } from '../accessibility-props';
 import { AppText } from '../app-text';
 import { Icon, type IconName } from '../icon';
 import { formatFxValue } from './format-fx-value';
-import { useFxValue, useUpdateFx } from './use-fx';
+import { useUpdateFx } from './use-fx';
+import { useDebouncedFx } from './use-debounced-fx';
 
 const PERCENT_RANGE = { min: 0, max: 100 };
 const ADJUSTMENT_FRACTION = 0.05;
@@ -31,7 +32,7 @@ export const PadAxis = memo(function PadAxis({
 }: PadAxisProps): ReactElement {
   const { t } = useTranslation('fx');
   const updateFx = useUpdateFx();
-  const value = useFxValue(parameter);
+  const value = useDebouncedFx()[parameter];
   const fraction = convertFxValueToFraction(parameter, value);
   const parameterName = t(`parameters.${parameter}`);
   const percent = Math.round(fraction * PERCENT_RANGE.max);

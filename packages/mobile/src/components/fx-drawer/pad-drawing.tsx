@@ -1,5 +1,5 @@
 import type { FxPadId } from '@kleisma/core';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -11,7 +11,6 @@ import {
   createGridPath,
   createReverbPath,
 } from './effect-paths';
-import { convertPositionToPoint } from './pad-geometry';
 import { usePadPosition } from './use-fx';
 
 const EFFECT_DRAWINGS = {
@@ -20,30 +19,38 @@ const EFFECT_DRAWINGS = {
   delay: { createPath: createDelayPath, strokeWidth: 6 },
 };
 
-const DotGrid = memo(function DotGrid({ size }: { size: LayoutSize }): ReactElement {
-  return (
-    <Path d={createGridPath(size)} stroke={COLORS.divider} strokeWidth={2} strokeLinecap="round" />
-  );
-});
+interface PadDrawingProps {
+  padId: FxPadId;
+  size: LayoutSize;
+}
 
-/** The picture of an effect, with a crosshair at its values. */
-export function PadDrawing({ padId, size }: { padId: FxPadId; size: LayoutSize }): ReactElement {
+function EffectPath({ padId, size }: PadDrawingProps): ReactElement {
   const position = usePadPosition(padId);
   const color = COLORS[`${padId}Effect`];
   const { createPath, strokeWidth } = EFFECT_DRAWINGS[padId];
-  const { x, y } = convertPositionToPoint(position, size);
+  return (
+    <Path
+      d={createPath(position, size)}
+      fill={color}
+      fillOpacity={0.14}
+      stroke={color}
+      strokeWidth={strokeWidth}
+      strokeLinecap="round"
+    />
+  );
+}
+
+/** The picture of an effect, on a grid of dots. */
+export function PadDrawing({ padId, size }: PadDrawingProps): ReactElement {
   return (
     <Svg aria-hidden width={size.width} height={size.height} style={StyleSheet.absoluteFill}>
-      <DotGrid size={size} />
-      <Path d={`M${x} 0V${size.height}M0 ${y}H${size.width}`} stroke={COLORS.track} />
       <Path
-        d={createPath(position, size)}
-        fill={color}
-        fillOpacity={0.14}
-        stroke={color}
-        strokeWidth={strokeWidth}
+        d={createGridPath(size)}
+        stroke={COLORS.divider}
+        strokeWidth={2}
         strokeLinecap="round"
       />
+      <EffectPath padId={padId} size={size} />
     </Svg>
   );
 }

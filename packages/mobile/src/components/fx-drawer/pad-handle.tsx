@@ -1,5 +1,5 @@
 import type { FxPadId } from '@kleisma/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { LayoutSize } from '../../hooks/use-layout-size';
@@ -7,25 +7,28 @@ import { COLORS } from '../../theme/tokens';
 import { convertPositionToPoint } from './pad-geometry';
 import { usePadPosition } from './use-fx';
 
-/** Returns a white circle centred on the pad's upper left corner. */
-function createCircleStyle(radius: number, opacity: number): ViewStyle {
+const CROSSHAIR_OPACITY = 0.16;
+
+/** Returns a white, rounded shape centred on its parent's origin. */
+function createCenteredStyle(width: number, height: number, opacity: number): ViewStyle {
   return {
     position: 'absolute',
-    top: -radius,
-    left: -radius,
-    width: 2 * radius,
-    height: 2 * radius,
-    borderRadius: radius,
+    left: -width / 2,
+    top: -height / 2,
+    width,
+    height,
+    borderRadius: Math.min(width, height) / 2,
     backgroundColor: COLORS.accent,
     opacity,
   };
 }
 
 const STYLES = StyleSheet.create({
-  handle: createCircleStyle(10, 1),
-  halo: createCircleStyle(16, 0.16),
+  origin: { position: 'absolute', left: 0, top: 0, pointerEvents: 'none' },
+  handle: createCenteredStyle(20, 20, 1),
+  halo: createCenteredStyle(32, 32, 0.16),
   // Large enough to show around a fingertip.
-  draggingHalo: createCircleStyle(28, 0.4),
+  draggingHalo: createCenteredStyle(56, 56, 0.4),
 });
 
 interface PadHandleProps {
@@ -34,16 +37,28 @@ interface PadHandleProps {
   isDragging: boolean;
 }
 
-export function PadHandle({ padId, size, isDragging }: PadHandleProps): ReactElement {
-  const { x, y } = convertPositionToPoint(usePadPosition(padId), size);
-  const positionStyle = { transform: [{ translateX: x }, { translateY: y }] };
-  const haloStyle = isDragging
-    ? [STYLES.draggingHalo, { backgroundColor: COLORS[`${padId}Effect`] }]
-    : STYLES.halo;
+const HandleShapes = memo(function HandleShapes({
+  padId,
+  size,
+  isDragging,
+}: PadHandleProps): ReactElement {
+  const draggingHaloStyle = [STYLES.draggingHalo, { backgroundColor: COLORS[`${padId}Effect`] }];
   return (
     <>
-      <View style={[haloStyle, positionStyle]} />
-      <View style={[STYLES.handle, positionStyle]} />
+      <View style={createCenteredStyle(2 * size.width, 1, CROSSHAIR_OPACITY)} />
+      <View style={createCenteredStyle(1, 2 * size.height, CROSSHAIR_OPACITY)} />
+      <View style={isDragging ? draggingHaloStyle : STYLES.halo} />
+      <View style={STYLES.handle} />
     </>
+  );
+});
+
+/** The handle and its crosshair. A drag changes only the transform of their parent. */
+export function PadHandle(props: PadHandleProps): ReactElement {
+  const { x, y } = convertPositionToPoint(usePadPosition(props.padId), props.size);
+  return (
+    <View style={[STYLES.origin, { transform: [{ translateX: x }, { translateY: y }] }]}>
+      <HandleShapes {...props} />
+    </View>
   );
 }
