@@ -12,8 +12,8 @@ import { getAdjustableProps } from '../accessibility-props';
 import { AppText } from '../app-text';
 import { Icon, type IconName } from '../icon';
 import { formatFxValue } from './format-fx-value';
-import { useUpdateFx } from './use-fx';
 import { useDebouncedFx } from './use-debounced-fx';
+import { useUpdateFx } from './use-fx';
 
 const PERCENT_RANGE = { min: 0, max: 100 };
 const ADJUSTMENT_FRACTION = 0.05;
