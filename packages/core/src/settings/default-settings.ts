@@ -2,7 +2,7 @@ import { DEFAULT_SCALE_ID } from '../scales/built-in-scales';
 import { DEFAULT_FX } from './default-fx';
 import type { Settings } from './settings-schema';
 
-export const DEFAULT_ROOT_HZ = 261.63;
+const DEFAULT_ROOT_HZ = 261.63;
 
 export function createDefaultSettings(activePatternId: string): Settings {
   return {

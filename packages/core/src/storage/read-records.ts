@@ -19,7 +19,7 @@ export interface UnreadableRecord extends Pick<StorageKeyParts, 'kind' | 'id'> {
 }
 
 /** The valid records of each kind, by the id in their keys. */
-export interface StoredRecords {
+interface StoredRecords {
   scales: Map<string, Scale>;
   patterns: Map<string, Pattern>;
   drafts: Map<string, Draft>;

@@ -1,6 +1,6 @@
 import isEqual from 'lodash.isequal';
 
-import { collectNameKeys, createUniqueName, getNameKey, MAX_NAME_LENGTH } from '../../common/names';
+import { createNameAllocator, createUniqueName, MAX_NAME_LENGTH } from '../../common/names';
 
 interface NamedRecord {
   id: string;
@@ -48,7 +48,7 @@ export function mergeRecords<Item extends NamedRecord>(
   reservedIds: Iterable<string>,
 ): RecordMerge<Item> {
   const usedIds = new Set([...records.keys(), ...reservedIds]);
-  const usedNameKeys = collectNameKeys(records.values());
+  const allocateName = createNameAllocator(records.values());
   const idsByBackupId = new Map<string, string>();
   const addedRecords: Item[] = [];
   let copyCount = 0;
@@ -68,10 +68,8 @@ export function mergeRecords<Item extends NamedRecord>(
     idsByBackupId.set(backupRecord.id, id);
     if (records.has(id)) continue;
 
-    const name = createUniqueName(backupRecord.name, usedNameKeys);
-    addedRecords.push({ ...backupRecord, id, name });
+    addedRecords.push({ ...backupRecord, id, name: allocateName(backupRecord.name) });
     usedIds.add(id);
-    usedNameKeys.add(getNameKey(name));
     if (records.has(backupRecord.id)) copyCount += 1;
   }
 
