@@ -42,7 +42,7 @@ export function createLaunchpadLayout(
   rowCount: number,
   columnCount: number,
 ): LaunchpadLayout {
-  const rowHeight = size.height / rowCount;
+  const rowHeight = Math.max(MIN_ROW_HEIGHT, size.height / rowCount);
   const isHeaderStacked = rowHeight >= MIN_STACKED_HEADER_HEIGHT;
   const headerWidth = isHeaderStacked ? STACKED_HEADER_WIDTH : INLINE_HEADER_WIDTH;
   const columnWidth = (size.width - headerWidth) / columnCount;

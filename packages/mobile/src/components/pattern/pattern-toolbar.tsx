@@ -24,7 +24,7 @@ export function PatternToolbar({ children }: { children: ReactNode }): ReactElem
         className="min-h-[44px] flex-1 flex-row items-center gap-1"
       >
         <AppText
-          size="heading"
+          size={isNarrowScreen ? 'body' : 'heading'}
           weight="semibold"
           color="accent"
           numberOfLines={1}

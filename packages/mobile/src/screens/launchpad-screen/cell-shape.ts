@@ -11,7 +11,7 @@ const SHAPE_STYLES = StyleSheet.create({
 });
 
 /** Returns the style that insets a cell or a row header within the area that responds to touch. */
-export function getCellShapeStyle(layout: LaunchpadLayout): ViewStyle {
+export function getCellShapeStyle(layout: LaunchpadLayout): ViewStyle & { margin: number } {
   const isDense = Math.min(layout.rowHeight, layout.columnWidth) < MIN_REGULAR_CELL_SIZE;
   return isDense ? SHAPE_STYLES.dense : SHAPE_STYLES.regular;
 }

@@ -10,7 +10,7 @@ import { getCellShapeStyle } from './cell-shape';
 
 const STYLES = StyleSheet.create({
   column: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'none' },
-  cellArea: { position: 'absolute', left: 0, right: 0 },
+  cell: { position: 'absolute', left: 0, right: 0 },
 });
 
 interface ColumnGlowProps {
@@ -42,6 +42,8 @@ export function ColumnGlow({
     opacity: playhead.get() === columnIndex ? 1 : 0,
   }));
   const boundsStyle = { left: headerWidth + columnIndex * columnWidth, width: columnWidth };
+  const shapeStyle = getCellShapeStyle(layout);
+  const cellHeight = rowHeight - 2 * shapeStyle.margin;
 
   return (
     <Animated.View style={[STYLES.column, boundsStyle, opacityStyle]}>
@@ -49,12 +51,12 @@ export function ColumnGlow({
         <View
           key={degree}
           style={[
-            STYLES.cellArea,
-            { bottom: (degree - lowestDegreeIndex) * rowHeight, height: rowHeight },
+            shapeStyle,
+            STYLES.cell,
+            { bottom: (degree - lowestDegreeIndex) * rowHeight, height: cellHeight },
+            getSoundingSurfaceStyle(degreeCents[degree]),
           ]}
-        >
-          <View style={[getCellShapeStyle(layout), getSoundingSurfaceStyle(degreeCents[degree])]} />
-        </View>
+        />
       ))}
     </Animated.View>
   );

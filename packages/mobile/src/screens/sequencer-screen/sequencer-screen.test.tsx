@@ -156,12 +156,12 @@ describe('during playback', () => {
   test('an empty pattern shows how to add a note', async () => {
     await renderPlayingSequencer({ notes: [] });
 
-    expect(screen.getByText(/^This pattern has no notes to play/)).toBeOnTheScreen();
+    expect(screen.getByText(/^No notes to play/)).toBeOnTheScreen();
   });
 
   test('a pattern with only grid notes is not reported as empty', async () => {
     await renderPlayingSequencer({ cells: [[0, 0]] });
 
-    expect(screen.queryByText(/^This pattern has no notes to play/)).toBeNull();
+    expect(screen.queryByText(/^No notes to play/)).toBeNull();
   });
 });

@@ -34,7 +34,11 @@ export function StepFace({ stepNumber, step, appearance }: StepFaceProps): React
       {step.on && (
         <>
           <View className="-mx-1 flex-row justify-center">
-            <AppText size={isLabelWide ? 'body' : 'heading'} weight="semibold" style={degreeStyle}>
+            <AppText
+              size={isLabelWide ? 'detail' : 'heading'}
+              weight="semibold"
+              style={degreeStyle}
+            >
               {step.degree}
             </AppText>
             {step.octave !== 0 && (
