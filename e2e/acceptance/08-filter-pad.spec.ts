@@ -1,4 +1,5 @@
 import { buildPattern } from '@kleisma/core/test-support/builders';
+import { DRY_FX } from '@kleisma/synth/test-support/dry-fx';
 
 import { getButton, getHeader, openApp, openTab, restartApp } from '../support/app';
 import { installAudioProbe } from '../support/audio-probe';
@@ -13,7 +14,8 @@ test('acceptance check 8: dragging the filter pad to the lower left darkens the 
   page,
 }) => {
   const probe = await installAudioProbe(page);
-  await openApp(page, { patterns: [WIDE_PATTERN] });
+  // The reverb follows the filter, so its tail would still hold the unfiltered notes.
+  await openApp(page, { patterns: [WIDE_PATTERN], settings: { fx: DRY_FX } });
   await probe.waitUntilReady();
   await openTab(page, 'Sequencer');
   await getButton(getHeader(page), 'Play').tap();

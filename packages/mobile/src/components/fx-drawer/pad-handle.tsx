@@ -41,11 +41,14 @@ const HandleShapes = memo(function HandleShapes({
   padId,
   size,
   isDragging,
-}: PadHandleProps): ReactElement {
+  hasHorizontalLine,
+}: PadHandleProps & { hasHorizontalLine: boolean }): ReactElement {
   const draggingHaloStyle = [STYLES.draggingHalo, { backgroundColor: COLORS[`${padId}Effect`] }];
   return (
     <>
-      <View style={createCenteredStyle(2 * size.width, 1, CROSSHAIR_OPACITY)} />
+      {hasHorizontalLine && (
+        <View style={createCenteredStyle(2 * size.width, 1, CROSSHAIR_OPACITY)} />
+      )}
       <View style={createCenteredStyle(1, 2 * size.height, CROSSHAIR_OPACITY)} />
       <View style={isDragging ? draggingHaloStyle : STYLES.halo} />
       <View style={STYLES.handle} />
@@ -55,10 +58,13 @@ const HandleShapes = memo(function HandleShapes({
 
 /** The handle and its crosshair. A drag changes only the transform of their parent. */
 export function PadHandle(props: PadHandleProps): ReactElement {
-  const { x, y } = convertPositionToPoint(usePadPosition(props.padId), props.size);
+  const position = usePadPosition(props.padId);
+  const { x, y } = convertPositionToPoint(position, props.size);
+  // At either end of the vertical axis, the line would strike through the labels.
+  const hasHorizontalLine = position.yFraction > 0 && position.yFraction < 1;
   return (
     <View style={[STYLES.origin, { transform: [{ translateX: x }, { translateY: y }] }]}>
-      <HandleShapes {...props} />
+      <HandleShapes {...props} hasHorizontalLine={hasHorizontalLine} />
     </View>
   );
 }

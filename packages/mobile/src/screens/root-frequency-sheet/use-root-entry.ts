@@ -1,11 +1,11 @@
 import { parseRootHz, RootEntryError } from '@kleisma/core';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDialogs } from '../../dialogs/use-dialogs';
 import { formatFrequencyHz } from '../../formatting/numbers';
 import { useAudition } from '../../hooks/use-audition';
+import { useDiscardGuard } from '../../hooks/use-discard-guard';
 import { usePlayback } from '../../hooks/use-playback';
 import { useSetting, useUpdateSettings } from '../../hooks/use-studio';
 import { isSoundingUnattended } from '../../stores/playback-store';
@@ -36,7 +36,6 @@ function parseRootHzOrError(text: string): number | RootEntryError {
 export function useRootEntry(): RootEntry {
   const { t } = useTranslation('keyboard');
   const navigation = useNavigation();
-  const { requestConfirmation } = useDialogs();
   const updateSettings = useUpdateSettings();
   const playAudition = useAudition();
   const rootHz = useSetting('rootHz');
@@ -49,19 +48,14 @@ export function useRootEntry(): RootEntry {
   const frequencyHz = isValid ? parseResult : rootHz;
   const errorMessage = isValid ? null : t(`errors.${parseResult.code}`, parseResult.values);
 
-  function confirmDiscard(): Promise<boolean> {
-    setIsErrorVisible(true);
-    return requestConfirmation({
-      title: t('root.discardTitle'),
-      message: t('root.discardMessage', { frequency: formatFrequencyHz(rootHz) }),
-      confirmLabel: t('root.discard'),
-    });
-  }
-
-  usePreventRemove(typedText !== null && typedText !== '', async ({ data }) => {
-    if (isValid) updateSettings({ rootHz: frequencyHz });
-    if (isValid || (await confirmDiscard())) navigation.dispatch(data.action);
-  });
+  useDiscardGuard(
+    !isValid && typedText !== '',
+    t('root.discardMessage', { errorMessage, frequency: formatFrequencyHz(rootHz) }),
+  );
+  useEffect(() => {
+    if (frequencyHz === rootHz) return undefined;
+    return navigation.addListener('beforeRemove', () => updateSettings({ rootHz: frequencyHz }));
+  }, [navigation, updateSettings, frequencyHz, rootHz]);
 
   return {
     text: typedText ?? formatFrequencyHz(rootHz),
