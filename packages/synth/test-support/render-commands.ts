@@ -8,7 +8,7 @@ import { DRY_FX } from './dry-fx';
 
 export const SAMPLE_RATE_HZ = 48_000;
 /** Lets the limiter and the initial FX settle before time 0. */
-const PRE_ROLL_SECONDS = 0.4;
+export const PRE_ROLL_SECONDS = 0.4;
 
 /** A command and the time, in seconds, at which it arrives. */
 type TimedCommand = [number, PlaybackCommand];

@@ -35,7 +35,7 @@ export function getDelayTailSeconds({ delayMs, delayFeedback }: FxState): number
  */
 export function createDelay(source: AudioNode, destination: AudioNode, initialFx: FxState): Delay {
   const { context } = source;
-  const input = new GainNode(context, { gain: 0, channelCountMode: 'explicit' });
+  const input = new GainNode(context, { gain: 0, channelCount: 1, channelCountMode: 'explicit' });
   // `source` may be in mid-note, and an abrupt start would be echoed as a click.
   smoothParameter(input.gain, 1, context.currentTime);
   const damping = new BiquadFilterNode(context, { frequency: DAMPING_CUTOFF_HZ, Q: -3 });

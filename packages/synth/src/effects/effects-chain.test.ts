@@ -3,7 +3,11 @@ import { FX_RANGES, listIndices, SOUND_IDS } from '@kleisma/core';
 import { buildNoteOff, buildNoteOn, buildSequence } from '../../test-support/builders';
 import { DRY_FX } from '../../test-support/dry-fx';
 import { measureClickDb, measureLevelDb, measurePeakDb } from '../../test-support/levels';
-import { renderCommands, SAMPLE_RATE_HZ } from '../../test-support/render-commands';
+import {
+  PRE_ROLL_SECONDS,
+  renderCommands,
+  SAMPLE_RATE_HZ,
+} from '../../test-support/render-commands';
 import { measureFrequencyHz, measurePartial } from '../../test-support/spectrum';
 
 const HELD_NOTE = [[0, buildNoteOn(440)]];
@@ -142,6 +146,15 @@ describe('limiter', () => {
       expect(peakDb).toBeGreaterThan(-9);
     },
   );
+
+  test('does not fade in the first note of a new context', async () => {
+    const startTime = -PRE_ROLL_SECONDS;
+    const { getSamples } = await renderCommands([[startTime, buildNoteOn(440)]], { seconds: 0.1 });
+
+    const attackDb = measurePeakDb(getSamples(startTime, startTime + 0.015));
+
+    expect(measurePeakDb(getSamples(0)) - attackDb).toBeLessThan(2);
+  });
 
   test('leaves one sine at full velocity undistorted', async () => {
     const { getSamples } = await renderCommands([[0, buildNoteOn(440, 'key', 127)]], {

@@ -1,6 +1,9 @@
-const COMPRESSOR_OPTIONS = { threshold: -6, ratio: 20, knee: 0, attack: 0.001, release: 0.25 };
+const COMPRESSOR_OPTIONS = { threshold: -6, ratio: 20, knee: 0, attack: 0.001 };
 /** DynamicsCompressorNode always applies makeup gain; this is its value for the options above. */
 const MAKEUP_GAIN_DB = 3.42;
+const RELEASE_SECONDS = 0.25;
+const WARM_UP_RELEASE_SECONDS = 0.001;
+const WARM_UP_SECONDS = 0.02;
 const MAX_LINEAR_AMPLITUDE = 0.7;
 /** Just below -1 dBFS. */
 const CEILING_AMPLITUDE = 0.89;
@@ -19,7 +22,12 @@ function applySoftClip(sample: number): number {
 /** Returns the input of a limiter that keeps peaks below -1 dBFS and leaves one note undistorted. */
 export function createLimiter(destination: AudioNode): AudioNode {
   const { context } = destination;
-  const compressor = new DynamicsCompressorNode(context, COMPRESSOR_OPTIONS);
+  // A new compressor starts at full attenuation. A slow release would fade the first note in.
+  const compressor = new DynamicsCompressorNode(context, {
+    ...COMPRESSOR_OPTIONS,
+    release: WARM_UP_RELEASE_SECONDS,
+  });
+  compressor.release.setValueAtTime(RELEASE_SECONDS, context.currentTime + WARM_UP_SECONDS);
   const curve = Float32Array.from({ length: CURVE_LENGTH }, (_, index) =>
     applySoftClip((2 * index) / (CURVE_LENGTH - 1) - 1),
   );

@@ -14,8 +14,8 @@ import { createTransport } from '../transport/transport';
 import { SOUNDS } from '../voices/sounds';
 import { createVoiceAllocator } from '../voices/voice-allocator';
 
-/** A new compressor attenuates until it has settled. This silence is rendered and discarded. */
-const PRE_ROLL_SECONDS = 0.5;
+/** Silence that is rendered and discarded, during which the effects settle. */
+const PRE_ROLL_SECONDS = 0.2;
 /** Voices are created one block ahead, because each connected node costs CPU before it starts. */
 const BLOCK_SECONDS = 0.25;
 /** Covers the rounding of a suspension time to a render quantum. */

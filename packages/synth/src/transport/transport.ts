@@ -69,7 +69,7 @@ export function createTransport(context: BaseAudioContext, options: TransportOpt
     takeStartedSteps: (time) => {
       const startedSteps = queuedSteps.filter((step) => step.startTime <= time);
       queuedSteps = queuedSteps.slice(startedSteps.length);
-      for (const step of startedSteps) currentVoices = step.voices;
+      if (startedSteps.length > 0) currentVoices = startedSteps[startedSteps.length - 1].voices;
       return startedSteps.map((step) => step.stepIndex);
     },
     rescheduleSteps,

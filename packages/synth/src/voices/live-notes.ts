@@ -1,9 +1,10 @@
+import { MAX_LIVE_NOTE_COUNT } from '@kleisma/core';
+
 import type { Note } from './note-response';
 import type { Sound } from './sounds';
 import type { Voice } from './voice';
 import type { VoiceAllocator } from './voice-allocator';
 
-const MAX_LIVE_NOTE_COUNT = 8;
 /** Note-on and note-off can arrive together, for example while the AudioContext resumes. */
 const MIN_NOTE_SECONDS = 0.05;
 

@@ -1,11 +1,10 @@
-import { isInRange } from '@kleisma/core';
+import { isInRange, PLAYABLE_HZ_RANGE } from '@kleisma/core';
 
 import type { Note } from './note-response';
 import type { Sound } from './sounds';
 import { startVoice, type Voice } from './voice';
 import { createWaveforms } from './waveforms';
 
-const PLAYABLE_HZ_RANGE = { min: 8, max: 20_000 };
 /** These two limits bound the load on the audio thread without dropping a note. */
 const MAX_RELEASING_VOICE_COUNT = 16;
 const MAX_LAYERED_CHORD_SIZE = 16;
