@@ -8,7 +8,7 @@ import { PitchCircle } from './pitch-circle';
 
 const easeProgress = Easing.out(Easing.cubic);
 
-/** Returns pitches that move to `targetPitches`, from wherever the previous transition had got to. */
+/** Returns pitches that move to `targetPitches`, starting from the pitches last drawn. */
 function useAnimatedPitches(targetPitches: ScalePitches): ScalePitches {
   const isMotionReduced = useReducedMotion();
   const [drawnPitches, setDrawnPitches] = useState(targetPitches);

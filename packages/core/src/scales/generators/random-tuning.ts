@@ -21,7 +21,7 @@ const RANDOM_NOTE_COUNT_RANGE = { min: 5, max: 24 } as const;
 
 const MOS_DIVISION_COUNT_RANGE = { min: 13, max: 31 };
 const MOS_NOTE_COUNT_RANGE = { min: 5, max: 12 };
-const FIRST_HARMONIC_RANGE = { min: 5, max: 16 };
+const RANDOM_FIRST_HARMONIC_RANGE = { min: 5, max: 16 };
 const MAX_FACTOR = 15;
 
 /** Returns the next value of a pseudo-random stream, in [0, 1). */
@@ -57,7 +57,7 @@ function pickMos(getRandom: RandomSource): MosParameters {
 function pickHarmonicSegment(getRandom: RandomSource): HarmonicSegment {
   return {
     seriesId: pickElement(getRandom, HARMONIC_SERIES_IDS),
-    firstHarmonic: pickInteger(getRandom, FIRST_HARMONIC_RANGE),
+    firstHarmonic: pickInteger(getRandom, RANDOM_FIRST_HARMONIC_RANGE),
     preferredNoteCount: null,
   };
 }

@@ -1,3 +1,4 @@
+import { replaceScalePitches } from '../../drafts/draft-operations';
 import { haveSamePitches } from '../normalize-degrees';
 import type { Scale, ScalePitches } from '../scale-schema';
 
@@ -7,7 +8,5 @@ import type { Scale, ScalePitches } from '../scale-schema';
  */
 export function setTypedPitches(scale: Scale, pitches: ScalePitches): Scale {
   const isFixedTuning = scale.isFixedTuning || !haveSamePitches(scale, pitches);
-  const editedScale = { ...scale, ...pitches, isFixedTuning };
-  if (pitches.periodRatio === undefined) delete editedScale.periodRatio;
-  return editedScale;
+  return { ...replaceScalePitches(scale, pitches), isFixedTuning };
 }

@@ -12,7 +12,7 @@ interface LabelledRowProps {
 
 export function LabelledRow({ label, children }: LabelledRowProps): ReactElement {
   return (
-    <View className="flex-row items-center pl-4">
+    <View className="flex-row items-center gap-2 pl-4">
       <AppText aria-hidden weight="medium" className="min-w-[44px]">
         {label}
       </AppText>

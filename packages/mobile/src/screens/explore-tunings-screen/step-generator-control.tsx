@@ -55,7 +55,7 @@ export function StepGeneratorControl({
           key={caption}
           {...controlProps}
           leading={
-            <AppText aria-hidden weight="medium" className="min-w-[48px]">
+            <AppText aria-hidden weight="medium" className="min-w-[56px]">
               {caption}
             </AppText>
           }

@@ -11,8 +11,9 @@ import { useSetting, useStudio, useUpdateSettings } from '../../hooks/use-studio
 import { useToast } from '../../hooks/use-toast';
 import { useLibraryNavigation } from '../../navigation/use-library-navigation';
 
-/** Equal widths without padding let three labels fit a 320 pt screen at the largest text size. */
+/** Without padding, the three labels fit a 320 pt screen at the largest text size. */
 const BUTTON_STYLE = { flex: 1, paddingLeft: 0, paddingRight: 0 };
+const PREVIEW_BUTTON_STYLE = { ...BUTTON_STYLE, flex: 1.15 };
 
 interface TuningActionsProps {
   context: PitchContext;
@@ -52,7 +53,7 @@ export function TuningActions({ context, scaleName, isCompact }: TuningActionsPr
   const buttonProps = { size: isCompact ? 'regular' : 'large', style: BUTTON_STYLE } as const;
   return (
     <View className="flex-row gap-2">
-      <PreviewButton context={context} {...buttonProps} />
+      <PreviewButton context={context} {...buttonProps} style={PREVIEW_BUTTON_STYLE} />
       <Button
         icon={savedScale ? 'check' : 'bookmark'}
         label={t(savedScale ? 'saved' : 'common:actions.save')}

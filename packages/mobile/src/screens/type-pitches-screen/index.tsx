@@ -8,6 +8,7 @@ import { Button } from '../../components/button';
 import { FormScrollView } from '../../components/form-scroll-view';
 import { ManualTuningNotice } from '../../components/manual-tuning-notice';
 import { ScreenHeader } from '../../components/screen-header';
+import { useDiscardGuard } from '../../hooks/use-discard-guard';
 import { useShowMyScales } from '../../hooks/use-show-my-scales';
 import { useStudio } from '../../hooks/use-studio';
 import { useToast } from '../../hooks/use-toast';
@@ -17,8 +18,10 @@ import { FormatLegend } from './format-legend';
 import { formatFormProblem } from './format-reading';
 import { PitchLineList } from './pitch-line-list';
 import { TypedScaleOverview } from './typed-scale-overview';
-import { useDiscardGuard } from './use-discard-guard';
 import { useSaveTypedScale } from './use-save-typed-scale';
+
+/** Leaves room for the title on a 320 pt screen at the largest text size. */
+const SAVE_BUTTON_STYLE = { minWidth: 56, paddingLeft: 8, paddingRight: 8 };
 
 /** With `scaleId`, the screen edits that user scale. */
 type TypePitchesScreenProps = StaticScreenProps<{ scaleId: string } | undefined>;
@@ -35,7 +38,10 @@ export function TypePitchesScreen({ route: { params } }: TypePitchesScreenProps)
   const [form, setForm] = useState(initialForm);
   const reading = useMemo(() => readPitchForm(form), [form]);
   const context = useUnsavedScaleContext(reading.pitches);
-  const disableDiscardGuard = useDiscardGuard(!haveSameFormText(form, initialForm));
+  const disableDiscardGuard = useDiscardGuard(
+    !haveSameFormText(form, initialForm),
+    t('discardMessage'),
+  );
 
   async function submitForm(): Promise<void> {
     Keyboard.dismiss();
@@ -55,7 +61,12 @@ export function TypePitchesScreen({ route: { params } }: TypePitchesScreenProps)
   return (
     <View className="w-full max-w-[640px] flex-1 self-center">
       <ScreenHeader title={t(sourceScale ? 'editTitle' : 'title')}>
-        <Button variant="primary" label={t('common:actions.save')} onPress={submitForm} />
+        <Button
+          variant="primary"
+          label={t('common:actions.save')}
+          style={SAVE_BUTTON_STYLE}
+          onPress={submitForm}
+        />
       </ScreenHeader>
       <FormScrollView className="gap-4 px-4 pb-6">
         <TypedScaleOverview
