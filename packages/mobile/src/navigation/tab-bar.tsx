@@ -40,10 +40,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             <Icon name={TAB_ICONS[tabName]} size={20} color={color} />
             <AppText
               size="caption"
-              weight={isSelected ? 'semibold' : 'regular'}
+              weight="medium"
               color={color}
               numberOfLines={1}
-              className="min-w-[58px] text-center"
+              className="min-w-[48px] px-0.5 text-center"
             >
               {t(`tabs.${tabName}`)}
             </AppText>
