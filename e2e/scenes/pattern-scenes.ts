@@ -21,6 +21,10 @@ function buildExample(exampleId: ExampleId, name: string) {
   });
 }
 
+function buildStoredData(pattern: Pattern) {
+  return { patterns: [pattern], settings: { activeScaleId: pattern.scaleId } };
+}
+
 /** Stored data with a random melody on both layers, in a scale of `degreeCount` degrees. */
 function buildRandomData(degreeCount: 2 | 24 | 72, fields: Partial<Pattern> = {}) {
   const storedData = STORED_DATA_BY_DEGREE_COUNT[degreeCount];
@@ -35,11 +39,9 @@ function buildRandomData(degreeCount: 2 | 24 | 72, fields: Partial<Pattern> = {}
 
 const TAQSIM = buildExample('maqam', 'Evening taqsim');
 const TRIADS = buildExample('triads', 'Pure triads');
-const TAQSIM_DATA = { patterns: [TAQSIM] };
-const TRIADS_DATA = {
-  patterns: [{ ...TRIADS, launchColumns: 8 as const }],
-  settings: { activeScaleId: TRIADS.scaleId },
-};
+const TAQSIM_DATA = buildStoredData(TAQSIM);
+const TRIADS_DATA = buildStoredData(TRIADS);
+const KOTEKAN_DATA = buildStoredData({ ...buildExample('gamelan', 'Kotekan'), launchColumns: 8 });
 const TWO_DEGREE_DATA = buildRandomData(2, { name: LONGEST_NAME, launchColumns: 8 });
 const REBOUND_DATA = {
   patterns: [
@@ -73,6 +75,16 @@ function openPatternMenu(...itemNames: string[]) {
   return tapButtons(/Change pattern$/, `Actions for ${LONGEST_NAME}`, ...itemNames);
 }
 
+/** Steps 3 to 8 all have notes, so a step is sounding when the scene is captured. */
+async function playUntilThirdStep(page: Page) {
+  await startPlayback(page);
+  const thirdStep = page.getByTestId('sounding-step').nth(2);
+  await page.waitForFunction(
+    (element) => element.style.opacity === '1',
+    await thirdStep.elementHandle(),
+  );
+}
+
 async function holdRowHeaders(page: Page) {
   const points = await Promise.all(
     [0, 4].map((degree) => getElementPoint(getRowHeader(page, degree))),
@@ -83,7 +95,7 @@ async function holdRowHeaders(page: Page) {
 const SEQUENCER_SCENES: Scene[] = [
   { name: 'sequencer-empty' },
   { name: 'sequencer-empty-playing', prepareState: tapButtons('Play') },
-  { name: 'sequencer-playing', storedData: TAQSIM_DATA, prepareState: startPlayback },
+  { name: 'sequencer-playing', storedData: TAQSIM_DATA, prepareState: playUntilThirdStep },
   { name: 'sequencer-72-degrees', storedData: buildRandomData(72) },
   { name: 'sequencer-rebound', storedData: REBOUND_DATA },
   { name: 'sequencer-fx', storedData: TAQSIM_DATA, prepareState: tapButtons(/^FX/) },
@@ -117,10 +129,10 @@ const SEQUENCER_SCENES: Scene[] = [
 
 const LAUNCHPAD_SCENES: Scene[] = [
   { name: 'launchpad-empty' },
-  { name: 'launchpad-playing', storedData: TRIADS_DATA, prepareState: startPlayback },
+  { name: 'launchpad-playing', storedData: KOTEKAN_DATA, prepareState: startPlayback },
   {
     name: 'launchpad-held-headers',
-    storedData: { ...TRIADS_DATA, patterns: [TRIADS] },
+    storedData: TRIADS_DATA,
     prepareState: holdRowHeaders,
   },
   { name: 'launchpad-2-degrees', storedData: TWO_DEGREE_DATA },

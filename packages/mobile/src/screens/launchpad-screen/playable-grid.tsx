@@ -6,7 +6,7 @@ import {
   type PitchContext,
   type ScaleKey,
 } from '@kleisma/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
@@ -25,7 +25,11 @@ interface PlayableGridProps extends LaunchpadViewport {
 }
 
 /** The rows in view. A touch that starts on a header plays, and one that starts on a cell edits. */
-export function PlayableGrid({ context, playhead, ...viewport }: PlayableGridProps): ReactElement {
+export const PlayableGrid = memo(function PlayableGrid({
+  context,
+  playhead,
+  ...viewport
+}: PlayableGridProps): ReactElement {
   const degreeCents = useDegreeCents(context);
   const liveNotes = useLiveNotes(context);
   const strokes = useCellStrokes(viewport, context);
@@ -85,4 +89,4 @@ export function PlayableGrid({ context, playhead, ...viewport }: PlayableGridPro
       </View>
     </GestureDetector>
   );
-}
+});

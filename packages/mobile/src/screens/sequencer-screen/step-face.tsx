@@ -33,7 +33,7 @@ export function StepFace({ stepNumber, step, appearance }: StepFaceProps): React
       </AppText>
       {step.on && (
         <>
-          <View className="-mx-1 flex-row justify-center">
+          <View className="-m-1 flex-row justify-center">
             <AppText
               size={isLabelWide ? 'detail' : 'heading'}
               weight="semibold"

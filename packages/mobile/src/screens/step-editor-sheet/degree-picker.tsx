@@ -4,12 +4,12 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useDegreeCents } from '../../hooks/use-degree-cents';
+import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
 import { useLayoutSize } from '../../hooks/use-layout-size';
 import { useActivePitchContext } from '../../hooks/use-pitch-context';
 import { DEGREE_ROW_HEIGHT, DegreeOption } from './degree-option';
 
-const MAX_SINGLE_ROW_COUNT = 7;
-const WRAPPED_COLUMN_COUNT = 6;
+const MAX_COLUMN_COUNTS = { narrow: 6, regular: 7 };
 
 /** The height of the screen that the rest of the sheet and the app header need. */
 const RESERVED_HEIGHT = 440;
@@ -30,7 +30,9 @@ export function DegreePicker({ selectedDegree, onSelect }: DegreePickerProps): R
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollOffsetRef = useRef(0);
   const degreeCount = degreeCents.length;
-  const columnCount = degreeCount <= MAX_SINGLE_ROW_COUNT ? degreeCount : WRAPPED_COLUMN_COUNT;
+  const maxColumnCount = MAX_COLUMN_COUNTS[useIsNarrowScreen() ? 'narrow' : 'regular'];
+  const rowCount = Math.ceil(degreeCount / maxColumnCount);
+  const columnCount = Math.ceil(degreeCount / rowCount);
   const maxHeight = Math.min(
     MAX_VISIBLE_ROW_COUNT * DEGREE_ROW_HEIGHT,
     screenHeight - RESERVED_HEIGHT,

@@ -83,7 +83,7 @@ test('Undo reverts one whole velocity drag', async () => {
 test('a step beyond the scale says why it is silent', async () => {
   await renderStepEditor(1, { notes: [11] });
 
-  expect(screen.getByText(/set to degree 11, but this scale ends at 6/)).toBeOnTheScreen();
+  expect(screen.getByText(/this scale has no degree 11/)).toBeOnTheScreen();
 });
 
 test('a step beyond the scale is not sounded when its octave changes', async () => {

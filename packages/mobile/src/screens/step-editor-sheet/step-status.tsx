@@ -24,12 +24,11 @@ export function StepStatus({ stepIndex, step }: StepStatusProps): ReactElement {
   const editPattern = useEditPattern();
   const context = useActivePitchContext();
   const stepCount = usePattern((pattern) => pattern.stepCount);
-  const maxDegree = context.scale.degrees.length - 1;
-  const isOutOfRange = step.on && step.degree > maxDegree;
+  const isOutOfRange = step.on && step.degree >= context.scale.degrees.length;
   const isInactive = !isOutOfRange && stepIndex >= stepCount;
 
   function formatStatus(): string {
-    if (isOutOfRange) return t('editor.status.outOfRange', { degree: step.degree, maxDegree });
+    if (isOutOfRange) return t('editor.status.outOfRange', { degree: step.degree });
     if (isInactive) return t('editor.status.inactive', { stepCount });
     if (!step.on) return t('editor.status.rest');
     const frequencyHz = getFrequencyHz(context, step.degree, step.octave);
