@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { AppText } from '../../components/app-text';
 import { Touchable } from '../../components/touchable';
 import { formatCents } from '../../formatting/numbers';
-import { getPitchColor, RESTING_PITCH_OPACITY } from '../../theme/pitch-color';
+import { getPitchColor, getPitchTextColor, RESTING_PITCH_OPACITY } from '../../theme/pitch-color';
+import { COLORS } from '../../theme/tokens';
 
 export const DEGREE_ROW_HEIGHT = 58;
 
@@ -26,6 +27,7 @@ export function DegreeOption({
 }: DegreeOptionProps): ReactElement {
   const { t } = useTranslation('patterns');
   const centsText = formatCents(cents);
+  const centsColor = isSelected ? COLORS.onAccent : getPitchTextColor(cents);
   return (
     <Touchable
       role="radio"
@@ -43,7 +45,7 @@ export function DegreeOption({
         <AppText size="heading" weight="semibold" color={isSelected ? 'onAccent' : 'bodyText'}>
           {degree}
         </AppText>
-        <AppText size="caption" color={isSelected ? 'onAccent' : 'detailText'}>
+        <AppText size="caption" style={{ color: centsColor }}>
           {centsText}
         </AppText>
       </View>
