@@ -1,4 +1,5 @@
 import { buildPattern, buildScale, buildStudioData } from '../../test-support/builders';
+import { setTuningOverride } from '../studio/settings-operations';
 import { clearDraftDegrees, createDraftFromScale } from './draft-operations';
 import { applyScaleEdit } from './scale-edit';
 
@@ -35,13 +36,25 @@ test('an edit that changes only updatedAt changes no data', () => {
 test('removing a degree in use reports the pattern', () => {
   const result = applyScaleEdit(DATA, buildScale({ pitches: [400] }));
 
-  expect(result.affectedPatternNames).toEqual(['Riff']);
+  expect(result.conflict).toEqual({ reason: 'removedNotes', patternNames: ['Riff'] });
 });
 
 test('removing an unused degree reports no pattern', () => {
   const result = applyScaleEdit(DATA, buildScale({ pitches: [700] }));
 
-  expect(result.affectedPatternNames).toEqual([]);
+  expect(result.conflict).toBeNull();
+});
+
+test('a degree that makes Auto leave 12-TET reports the pattern', () => {
+  const result = applyScaleEdit(DATA, buildScale({ pitches: [350, 400, 700] }));
+
+  expect(result.conflict).toEqual({ reason: 'changedTuning', patternNames: ['Riff'] });
+});
+
+test('under a manual tuning an added degree reports no pattern', () => {
+  const data = setTuningOverride(DATA, '31tet');
+
+  expect(applyScaleEdit(data, buildScale({ pitches: [350, 400, 700] })).conflict).toBeNull();
 });
 
 test('keepsIndicesWhenSameCount leaves the pattern of a retuned scale untouched', () => {

@@ -1,9 +1,11 @@
 import isEqual from 'lodash.isequal';
 
+import { compileSequence } from '../patterns/compile-sequence';
 import type { Pattern } from '../patterns/pattern-schema';
 import type { Scale } from '../scales/scale-schema';
 import { upsertUserScales } from '../studio/scale-operations';
-import { findScale, type StudioData } from '../studio/studio-data';
+import { createPitchContext, findScale, type StudioData } from '../studio/studio-data';
+import { resolveTuningId } from '../tuning/auto-tuning';
 import { createDraftFromScale, hasUnsavedChanges } from './draft-operations';
 import { remapPatternByPitch } from './remap-pattern';
 
@@ -12,11 +14,22 @@ export interface ScaleEditOptions {
   keepsIndicesWhenSameCount: boolean;
 }
 
+/** Why patterns sound different after an edit. */
+export interface PatternConflict {
+  /** `removedNotes`: a note was turned off. `changedTuning`: Auto now snaps a note differently. */
+  reason: 'removedNotes' | 'changedTuning';
+  patternNames: string[];
+}
+
 export interface ScaleEditResult {
   data: StudioData;
   savedScale: Scale;
-  /** The names of the patterns in which a note was turned off because its pitch was removed. */
-  affectedPatternNames: string[];
+  conflict: PatternConflict | null;
+}
+
+interface PatternRemap {
+  original: Pattern;
+  remapped: Pattern;
 }
 
 /** Returns the scale that the draft was loaded from, or `null` for a new scale. */
@@ -31,6 +44,38 @@ function countStoredNotes(pattern: Pattern): number {
   return stepNoteCount + pattern.launchGrid.flat().filter(Boolean).length;
 }
 
+function createConflict(
+  reason: PatternConflict['reason'],
+  remaps: readonly PatternRemap[],
+): PatternConflict {
+  return { reason, patternNames: remaps.map(({ original }) => original.name) };
+}
+
+function findPatternConflict(
+  data: StudioData,
+  storedScale: Scale,
+  editedScale: Scale,
+  remaps: readonly PatternRemap[],
+): PatternConflict | null {
+  const context = createPitchContext(editedScale, data.settings);
+  const previousContext = { ...context, tuningId: resolveTuningId(storedScale, data.settings) };
+  const { tempo } = data.settings;
+
+  const reducedRemaps = remaps.filter(
+    ({ original, remapped }) => countStoredNotes(remapped) < countStoredNotes(original),
+  );
+  if (reducedRemaps.length > 0) return createConflict('removedNotes', reducedRemaps);
+
+  const retunedRemaps = remaps.filter(
+    ({ remapped }) =>
+      !isEqual(
+        compileSequence(remapped, context, tempo),
+        compileSequence(remapped, previousContext, tempo),
+      ),
+  );
+  return retunedRemaps.length > 0 ? createConflict('changedTuning', retunedRemaps) : null;
+}
+
 /**
  * Replaces the user scale that has the id of `editedScale`, and remaps the patterns bound to it by
  * pitch. An edit that changes only `updatedAt` returns `data` itself, so nothing is written.
@@ -43,20 +88,20 @@ export function applyScaleEdit(
   const storedScale = data.userScales.get(editedScale.id);
   if (!storedScale) throw new RangeError(`editedScale.id "${editedScale.id}" is not in userScales`);
   if (isEqual({ ...editedScale, updatedAt: storedScale.updatedAt }, storedScale)) {
-    return { data, savedScale: storedScale, affectedPatternNames: [] };
+    return { data, savedScale: storedScale, conflict: null };
   }
 
   const keepsIndices =
     options.keepsIndicesWhenSameCount && editedScale.degrees.length === storedScale.degrees.length;
+  const remaps = [...data.patterns.values()]
+    .filter((pattern) => !keepsIndices && pattern.scaleId === editedScale.id)
+    .map((original) => ({
+      original,
+      remapped: remapPatternByPitch(original, storedScale, editedScale),
+    }));
   const patterns = new Map(data.patterns);
-  const affectedPatternNames: string[] = [];
-  for (const pattern of data.patterns.values()) {
-    if (keepsIndices || pattern.scaleId !== editedScale.id) continue;
-    const remappedPattern = remapPatternByPitch(pattern, storedScale, editedScale);
-    if (!isEqual(remappedPattern, pattern)) patterns.set(pattern.id, remappedPattern);
-    if (countStoredNotes(remappedPattern) < countStoredNotes(pattern)) {
-      affectedPatternNames.push(pattern.name);
-    }
+  for (const { original, remapped } of remaps) {
+    if (!isEqual(remapped, original)) patterns.set(original.id, remapped);
   }
 
   const isDraftStale =
@@ -65,6 +110,6 @@ export function applyScaleEdit(
   return {
     data: { ...upsertUserScales(data, [editedScale]), patterns, draft },
     savedScale: editedScale,
-    affectedPatternNames,
+    conflict: findPatternConflict(data, storedScale, editedScale, remaps),
   };
 }

@@ -1,4 +1,9 @@
-import { applyScaleEdit, type Scale, type ScaleEditOptions } from '@kleisma/core';
+import {
+  applyScaleEdit,
+  type PatternConflict,
+  type Scale,
+  type ScaleEditOptions,
+} from '@kleisma/core';
 import { useTranslation } from 'react-i18next';
 
 import { useDialogs } from '../dialogs/use-dialogs';
@@ -9,7 +14,7 @@ type SaveScaleEdit = (editedScale: Scale, options?: ScaleEditOptions) => Promise
 
 /**
  * Returns a function that saves an existing user scale in place, sets its `updatedAt` and remaps
- * its patterns by pitch. If a pattern would lose a note, it asks first and offers to save a copy.
+ * its patterns by pitch. If a pattern would sound different, it asks first and offers a copy.
  * It resolves to the saved scale or copy, or to `null` if the user cancels.
  */
 export function useSaveScaleEdit(): SaveScaleEdit {
@@ -18,22 +23,28 @@ export function useSaveScaleEdit(): SaveScaleEdit {
   const { requestChoice } = useDialogs();
   const addScale = useAddScale();
 
-  function requestSaveMode(patternNames: string[]): Promise<'copy' | 'inPlace' | null> {
+  function requestSaveMode({
+    reason,
+    patternNames,
+  }: PatternConflict): Promise<'copy' | 'inPlace' | null> {
     return requestChoice({
-      title: t('removedNotes.title'),
-      message: t('removedNotes.message', { count: patternNames.length, name: patternNames[0] }),
+      title: t(`conflict.${reason}.title`),
+      message: t(`conflict.${reason}.message`, {
+        count: patternNames.length,
+        name: patternNames[0],
+      }),
       choices: [
         {
           value: 'copy',
           icon: 'copy',
-          label: t('removedNotes.saveCopy'),
-          description: t('removedNotes.saveCopyDescription'),
+          label: t('conflict.saveCopy'),
+          description: t('conflict.saveCopyDescription'),
         },
         {
           value: 'inPlace',
           icon: 'scissors',
-          label: t('removedNotes.saveInPlace'),
-          description: t('removedNotes.saveInPlaceDescription'),
+          label: t('conflict.saveInPlace'),
+          description: t(`conflict.${reason}.consequence`),
           isDestructive: true,
         },
       ],
@@ -48,9 +59,9 @@ export function useSaveScaleEdit(): SaveScaleEdit {
 
   return async (editedScale, options) => {
     const scale = { ...editedScale, updatedAt: new Date().toISOString() };
-    const { affectedPatternNames } = applyScaleEdit(studioStore.getState(), scale, options);
-    if (affectedPatternNames.length > 0) {
-      const saveMode = await requestSaveMode(affectedPatternNames);
+    const { conflict } = applyScaleEdit(studioStore.getState(), scale, options);
+    if (conflict) {
+      const saveMode = await requestSaveMode(conflict);
       if (saveMode === null) return null;
       if (saveMode === 'copy') return saveCopy(scale);
     }

@@ -12,13 +12,15 @@ import { Skia, type SkCanvas, type SkFont, type SkPicture } from '@shopify/react
 
 import { COLORS } from '../../../theme/tokens';
 import { drawDots, drawHighlight, drawSpoke } from './draw-dots';
-import { createFillPaint } from './skia-resources';
+import { createFillPaint, createStrokePaint } from './skia-resources';
 
 /** The baseline's distance from the top of a label, as a fraction of the font size. */
 const BASELINE_FRACTION = 0.88;
 
 const LABEL_PAINT = createFillPaint(COLORS.bodyText, 0.78);
 const SELECTED_LABEL_PAINT = createFillPaint(COLORS.accent);
+/** A selected dot can lie among background points, which would read as decimal points. */
+const LABEL_OUTLINE_PAINT = createStrokePaint(COLORS.screenBackground, 4, 0.75);
 const RECORDER = Skia.PictureRecorder();
 
 /** What the canvas shows. It changes with the draft and the zoom level, not with each frame. */
@@ -40,12 +42,16 @@ interface FrameState {
 
 function drawLabels(canvas: SkCanvas, scene: GalaxyScene, screenDots: readonly ScreenDot[]): void {
   'worklet';
-  const baselineOffset = scene.font.getSize() * BASELINE_FRACTION;
+  const { font, labels } = scene;
+  const baselineOffset = font.getSize() * BASELINE_FRACTION;
   for (const { x, y, dot, dotIndex } of screenDots) {
-    const label = scene.labels[dotIndex];
+    const label = labels[dotIndex];
     if (label === null) continue;
+    const left = x + label.left;
+    const baseline = y + label.top + baselineOffset;
     const paint = dot.isSelected ? SELECTED_LABEL_PAINT : LABEL_PAINT;
-    canvas.drawText(label.text, x + label.left, y + label.top + baselineOffset, paint, scene.font);
+    if (dot.isSelected) canvas.drawText(label.text, left, baseline, LABEL_OUTLINE_PAINT, font);
+    canvas.drawText(label.text, left, baseline, paint, font);
   }
 }
 

@@ -4,6 +4,7 @@ import {
   ColorType,
   PaintStyle,
   Skia,
+  StrokeJoin,
   type SkColor,
   type SkImage,
   type SkPaint,
@@ -40,6 +41,7 @@ export function createStrokePaint(
   const paint = createFillPaint(color, opacity);
   paint.setStyle(PaintStyle.Stroke);
   paint.setStrokeWidth(strokeWidth);
+  paint.setStrokeJoin(StrokeJoin.Round);
   return paint;
 }
 
