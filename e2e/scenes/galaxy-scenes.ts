@@ -84,6 +84,27 @@ export const GALAXY_SCENES: Scene[] = [
     prepareState: (page) => saveDraftAs(page, 'Septimal'),
   },
   {
+    name: 'galaxy-discard-draft',
+    storedData: buildEditData(FIFTH_PERIOD_SCALE),
+    prepareState: async (page) => {
+      await getButton(page, 'Clear notes').tap();
+      await getButton(page, 'Cancel').tap();
+    },
+  },
+  {
+    name: 'galaxy-save-changed-tuning',
+    storedData: {
+      ...buildEditData(SEPTIMAL_SCALE),
+      patterns: ['Intro', 'Verse'].map((name) =>
+        buildPattern({ id: name, name, scaleId: SEPTIMAL_SCALE.id, notes: [2] }),
+      ),
+    },
+    prepareState: async (page) => {
+      for (const ratio of ['5/4', '7/4']) await tapDot(page, ratio);
+      await saveDraftAs(page, 'Septimal');
+    },
+  },
+  {
     name: 'galaxy-save-removed-note',
     storedData: {
       ...buildEditData(SEPTIMAL_SCALE),

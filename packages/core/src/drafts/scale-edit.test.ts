@@ -51,6 +51,20 @@ test('a degree that makes Auto leave 12-TET reports the pattern', () => {
   expect(result.conflict).toEqual({ reason: 'changedTuning', patternNames: ['Riff'] });
 });
 
+test('a tuning change that moves a note by less than 0.5 cent reports no pattern', () => {
+  const pitches = [
+    [5, 4],
+    [3, 2],
+    [7, 4],
+  ];
+  const data = buildStudioData({ scales: [buildScale({ pitches })], patterns: [PATTERN] });
+
+  // JI becomes 53-TET, whose fifth is 0.07 cent below 3/2.
+  const result = applyScaleEdit(data, buildScale({ pitches: [...pitches, 1110] }));
+
+  expect(result.conflict).toBeNull();
+});
+
 test('under a manual tuning an added degree reports no pattern', () => {
   const data = setTuningOverride(DATA, '31tet');
 

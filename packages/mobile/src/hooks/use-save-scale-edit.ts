@@ -42,7 +42,7 @@ export function useSaveScaleEdit(): SaveScaleEdit {
         },
         {
           value: 'inPlace',
-          icon: 'scissors',
+          icon: 'alert-triangle',
           label: t('conflict.saveInPlace'),
           description: t(`conflict.${reason}.consequence`),
           isDestructive: true,
