@@ -60,7 +60,8 @@ test('a drag that starts on a dot does not add it', async ({ page }) => {
   await touchscreen.pressFingers([start]);
   await touchscreen.moveFingers([{ x: start.x + 80, y: start.y }], 2);
   await touchscreen.releaseFingers();
-  await getButton(page, '6 intervals').tap();
+  // A mouse click, because Chromium can suppress a tap that follows a fast drag.
+  await getButton(page, '6 intervals').click();
 
   await expect(getControl(page, 'checkbox', /^3\/2,/)).not.toBeChecked();
 });
