@@ -36,7 +36,7 @@ export function SegmentedControl<Value extends string | number>({
     <View
       role="radiogroup"
       aria-label={label}
-      className={`flex-row rounded-full border border-divider bg-accent/5 p-[3px] ${className}`}
+      className={`flex-row rounded-sheet border border-divider bg-accent/5 p-[3px] ${className}`}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -48,7 +48,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-checked={isSelected}
             hitSlop={{ top: 6, bottom: 6 }}
             onPress={() => onChange(option.value)}
-            className={`min-h-[32px] shrink grow items-center justify-center rounded-full px-0.5 ${isSelected ? 'bg-accent' : 'bg-transparent'}`}
+            className={`min-h-[32px] shrink grow items-center justify-center rounded-full px-1.5 ${isSelected ? 'bg-accent' : 'bg-transparent'}`}
             {...helpProps}
           >
             <AppText

@@ -18,6 +18,7 @@ export function ModePicker(): ReactElement {
       onChange={(mode) =>
         editPattern((pattern) => setPlaybackMode(pattern, mode, createRandomSeed()))
       }
+      className="flex-wrap"
     />
   );
 }
