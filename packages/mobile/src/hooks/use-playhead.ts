@@ -19,11 +19,21 @@ export function usePlayhead(
   const playhead = useSharedValue(STOPPED_POSITION);
 
   useEffect(() => {
-    return audioEngine.subscribe((event) => {
+    // Compiled at the first step after each change of the stored data.
+    let sequence: Sequence | null = null;
+    const unsubscribeFromStore = studioStore.subscribe(() => {
+      sequence = null;
+    });
+    const unsubscribeFromEngine = audioEngine.subscribe((event) => {
       // A step event can still be in transit when the transport stops.
       if (event.type !== 'step' || !playbackStore.getState().isSequencePlaying) return;
-      playhead.set(getPosition(compileActiveSequence(studioStore.getState()), event.stepIndex));
+      sequence ??= compileActiveSequence(studioStore.getState());
+      playhead.set(getPosition(sequence, event.stepIndex));
     });
+    return () => {
+      unsubscribeFromStore();
+      unsubscribeFromEngine();
+    };
   }, [audioEngine, getPosition, playbackStore, playhead, studioStore]);
 
   useEffect(() => {

@@ -137,6 +137,16 @@ describe('during playback', () => {
     expect(listHighlightedStepNumbers()).toEqual([3]);
   });
 
+  test('the highlight follows a change of mode from the next step', async () => {
+    const audioEngine = await renderPlayingSequencer({ stepCount: 4 });
+    await emitStepEvent(audioEngine, 0);
+
+    await pressControl('radio', 'Reverse');
+    await emitStepEvent(audioEngine, 1);
+
+    expect(listHighlightedStepNumbers()).toEqual([3]);
+  });
+
   test('the playhead moves without a render', async () => {
     const audioEngine = await renderPlayingSequencer();
 
