@@ -1,5 +1,4 @@
 import { buildPattern } from '@kleisma/core/test-support/builders';
-import { DRY_FX } from '@kleisma/synth/test-support/dry-fx';
 
 import { getButton, getHeader, openApp, openTab, restartApp } from '../support/app';
 import { installAudioProbe } from '../support/audio-probe';
@@ -14,8 +13,7 @@ test('acceptance check 8: dragging the filter pad to the lower left darkens the 
   page,
 }) => {
   const probe = await installAudioProbe(page);
-  // The reverb follows the filter, so its tail would still hold the unfiltered notes.
-  await openApp(page, { patterns: [WIDE_PATTERN], settings: { fx: DRY_FX } });
+  await openApp(page, { patterns: [WIDE_PATTERN] });
   await probe.waitUntilReady();
   await openTab(page, 'Sequencer');
   await getButton(getHeader(page), 'Play').tap();

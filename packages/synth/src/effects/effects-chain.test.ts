@@ -41,6 +41,17 @@ describe('filter', () => {
     expect(gainDb).toBeCloseTo(-24, 0);
   });
 
+  test('also darkens the echoes and the reverb tail that are already sounding', async () => {
+    const fx = { ...DRY_FX, reverbSize: 1, reverbMix: 0.5, delayFeedback: 0.8 };
+    const commands = [...SHORT_NOTE, [0.6, { type: 'setFx', fx: { ...fx, cutoffHz: 80 } }]];
+
+    const { getSamples } = await renderCommands(commands, { seconds: 1, fx });
+
+    expect(measureLevelDb(getSamples(0.3, 0.6)) - measureLevelDb(getSamples(0.7))).toBeGreaterThan(
+      25,
+    );
+  });
+
   test('boosts the cutoff frequency by 18 dB at full resonance', async () => {
     const gainDb =
       (await measureHeldNoteDb({ cutoffHz: 440, resonance: 1 })) - (await measureHeldNoteDb({}));

@@ -20,19 +20,24 @@ export function getEffectsTailSeconds(fx: FxState): number {
   return getDelayTailSeconds(fx) + getReverbTailSeconds(fx);
 }
 
-/** Builds filter → delay → reverb → limiter → `destination`. */
+/**
+ * Builds delay → reverb → filter → limiter → `destination`. In this order, a change of cutoff also
+ * applies to the echoes and the reverb tail that are already sounding.
+ */
 export function createEffectsChain(destination: AudioNode, initialFx: FxState): EffectsChain {
   const { context } = destination;
   let fx = initialFx;
   const filter = createFilter(context, fx);
-  const reverbInput = filter.node.connect(new GainNode(context));
-  const reverb = createReverb(reverbInput, createLimiter(destination), fx);
-  let delay = createDelay(filter.node, reverbInput, fx);
+  filter.node.connect(createLimiter(destination));
+  const input = new GainNode(context);
+  const reverbInput = input.connect(new GainNode(context));
+  const reverb = createReverb(reverbInput, filter.node, fx);
+  let delay = createDelay(input, reverbInput, fx);
   // A DelayNode cannot be emptied, so a cleared delay is faded out and replaced at this time.
   let delayReplacementTime: number | null = null;
 
   return {
-    input: filter.node,
+    input,
     setFx: (newFx) => {
       fx = newFx;
       filter.setFx(fx);
@@ -48,7 +53,7 @@ export function createEffectsChain(destination: AudioNode, initialFx: FxState): 
       reverb.disconnectSilentRooms();
       if (delayReplacementTime === null || context.currentTime < delayReplacementTime) return;
       delay.disconnectNodes();
-      delay = createDelay(filter.node, reverbInput, fx);
+      delay = createDelay(input, reverbInput, fx);
       delayReplacementTime = null;
     },
   };

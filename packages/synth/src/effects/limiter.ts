@@ -27,7 +27,6 @@ export function createLimiter(destination: AudioNode): AudioNode {
     ...COMPRESSOR_OPTIONS,
     release: WARM_UP_RELEASE_SECONDS,
   });
-  compressor.release.setValueAtTime(RELEASE_SECONDS, context.currentTime + WARM_UP_SECONDS);
   const curve = Float32Array.from({ length: CURVE_LENGTH }, (_, index) =>
     applySoftClip((2 * index) / (CURVE_LENGTH - 1) - 1),
   );
@@ -35,5 +34,6 @@ export function createLimiter(destination: AudioNode): AudioNode {
     .connect(new GainNode(context, { gain: 10 ** (-MAKEUP_GAIN_DB / 20) }))
     .connect(new WaveShaperNode(context, { curve }))
     .connect(destination);
+  compressor.release.setValueAtTime(RELEASE_SECONDS, context.currentTime + WARM_UP_SECONDS);
   return compressor;
 }
