@@ -32,9 +32,11 @@ export function splitPitchLines(text: string): string[] {
  * the file's pitch count would be taken for cents.
  */
 export function parsePastedScalaFile(text: string): ScalePitches | null {
-  if (!text.trimStart().startsWith('!')) return null;
   try {
-    return parseScalaScale(text);
+    const scale = parseScalaScale(text);
+    // A list of cents such as `0`, `17`, `33` parses too, with its second line as the count.
+    const hasExtraPitches = scale.adjustments.some(({ code }) => code === 'extraPitches');
+    return hasExtraPitches ? null : scale;
   } catch (error) {
     if (error instanceof TuningFileError) return null;
     throw error;

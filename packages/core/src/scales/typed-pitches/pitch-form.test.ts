@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { buildScale } from '../../../test-support/builders';
+import { listIndices } from '../../common/numbers';
 import {
   createPitchForm,
   haveSameFormText,
@@ -51,6 +52,20 @@ test('a pasted Scala file adds neither its description nor its pitch count', () 
   const { form } = setPitchLineText(createPitchForm(), 0, SCALA_TEXT);
 
   expect(listLineTexts(form)).toEqual(['5/3', '7/3', '']);
+});
+
+test('a Scala file pasted without its comment line does not add its pitch count', () => {
+  const { form } = setPitchLineText(createPitchForm(), 0, 'A 3:5:7 chord\n3\n5/3\n7/3\n3/1');
+
+  expect(listLineTexts(form)).toEqual(['5/3', '7/3', '']);
+});
+
+test('a commented list of pitches is not read as a Scala file', () => {
+  const centsTexts = listIndices(13).map((index) => String(10 * index));
+
+  const { form } = setPitchLineText(createPitchForm(), 0, ['! cents', ...centsTexts].join('\n'));
+
+  expect(listLineTexts(form)).toEqual(['! cents', ...centsTexts, '']);
 });
 
 test('a pasted Scala file sets the period', () => {
