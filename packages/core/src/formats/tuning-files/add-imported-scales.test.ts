@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { buildScale, buildStudioData, TEST_TIMESTAMP } from '../../../test-support/builders';
+import { buildScales } from '../../../test-support/large-library';
 import {
   buildPickedFile,
   createNumberedScalaText,
   TRIAD_SCALA_TEXT,
 } from '../../../test-support/tuning-files';
-import { listIndices, MAX_USER_SCALE_COUNT } from '../../common';
+import { MAX_USER_SCALE_COUNT } from '../../common';
 import { scaleSchema } from '../../scales';
 import { renameUserScale } from '../../studio';
 import { addImportedScales } from './add-imported-scales';
@@ -98,12 +99,18 @@ test.each([
   expect(statuses).toEqual(['added', 'added']);
 });
 
+test('a scale that Auto may snap is not a duplicate of a file with its pitches', async () => {
+  const data = buildStudioData({
+    scales: [buildScale({ pitches: [[3, 2]], isFixedTuning: false })],
+  });
+
+  const { statuses } = await importFiles([buildPickedFile('fifth.scl', '\n2\n3/2\n2/1')], data);
+
+  expect(statuses).toEqual(['added']);
+});
+
 test('files beyond the scale limit are refused and those before it are added', async () => {
-  const scale = buildScale();
-  const scales = listIndices(MAX_USER_SCALE_COUNT - 1).map((index) => ({
-    ...scale,
-    id: `${index}`,
-  }));
+  const scales = buildScales(MAX_USER_SCALE_COUNT - 1);
 
   const { outcomes } = await importFiles(
     buildNumberedFiles(['a.scl', 'b.scl']),

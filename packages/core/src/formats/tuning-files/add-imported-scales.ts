@@ -32,10 +32,12 @@ function addToPitchIndex(pitchIndex: PitchIndex, scale: Scale): void {
 
 /**
  * Equal pitches are not enough, because traditions share pitch sets under different names. The
- * description identifies an earlier import even after it was renamed or numbered.
+ * description identifies an earlier import even after it was renamed or numbered. A scale that is
+ * not a fixed tuning never matches, because Auto may move its degrees.
  */
 function isDuplicate(scale: Scale, content: ScaleContent): boolean {
   return (
+    scale.isFixedTuning &&
     (scale.reference === content.reference || scale.name === content.name) &&
     scale.referenceRootHz === content.referenceRootHz &&
     haveSamePitches(scale, content)

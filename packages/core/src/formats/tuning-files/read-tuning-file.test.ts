@@ -56,10 +56,10 @@ test('a file over 1 MB whose reported size is 0 is refused', async () => {
   expect(error.code).toBe('fileTooLarge');
 });
 
-test('a failed read is a refusal', async () => {
+test.each(['a.scl', 'a.txt'])('a failed read of %s is refused as unreadable', async (fileName) => {
   const readBytes = () => Promise.reject(new Error('EACCES'));
 
-  const { error } = await readFile({ fileName: 'a.scl', sizeBytes: 10, readBytes });
+  const { error } = await readFile({ fileName, sizeBytes: 10, readBytes });
 
   expect(error.code).toBe('readFailed');
 });

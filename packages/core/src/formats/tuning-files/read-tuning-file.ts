@@ -72,7 +72,9 @@ export async function readTuningFile(
     return parseTuningFile(fileName, await readText(source), fallbackName);
   } catch (error) {
     if (!(error instanceof TuningFileError)) throw error;
-    if (SCALA_EXTENSION_PATTERN.test(fileName)) return { status: 'refused', fileName, error };
+    if (error.code === 'readFailed' || SCALA_EXTENSION_PATTERN.test(fileName)) {
+      return { status: 'refused', fileName, error };
+    }
 
     // For a photo or a .kbm file, the file type is a more useful cause than a line number.
     const message = `"${fileName}" is not a Scala scale: ${error.message}`;
