@@ -1,8 +1,13 @@
-import { buildPattern, buildScale, buildStudioData } from '../../test-support/builders';
+import {
+  buildPattern,
+  buildScale,
+  buildStudioData,
+  TEST_TIMESTAMP,
+} from '../../test-support/builders';
+import { buildScales } from '../../test-support/large-library';
 import { MAX_USER_SCALE_COUNT } from '../common/limits';
-import { listIndices } from '../common/numbers';
 import { EMPTY_DRAFT } from '../drafts/draft-schema';
-import { deleteUserScale, upsertUserScales } from './scale-operations';
+import { deleteUserScale, renameUserScale, upsertUserScales } from './scale-operations';
 import { getActivePattern } from './studio-data';
 
 const scale = buildScale({ id: 'deleted', name: 'Septimal' });
@@ -48,9 +53,17 @@ test('a draft of the deleted scale becomes a new scale', () => {
 });
 
 test('adding a scale past the limit throws a typed error', () => {
-  const scales = listIndices(MAX_USER_SCALE_COUNT).map((index) => ({ ...scale, id: `${index}` }));
+  const scales = buildScales(MAX_USER_SCALE_COUNT);
 
   expect(() => upsertUserScales(buildStudioData({ scales }), [scale])).toThrow(
     expect.objectContaining({ code: 'tooManyScales' }),
   );
+});
+
+test('a scale can be renamed in a library that is above the limit', () => {
+  const data = buildStudioData({ scales: [scale, ...buildScales(MAX_USER_SCALE_COUNT)] });
+
+  const { userScales } = renameUserScale(data, scale, 'Renamed', TEST_TIMESTAMP);
+
+  expect(userScales.get(scale.id).name).toBe('Renamed');
 });

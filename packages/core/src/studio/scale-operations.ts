@@ -11,12 +11,14 @@ export class ScaleLimitError extends CoreError<'tooManyScales'> {}
 /**
  * Inserts each of `scales`, or replaces the user scale that has its id.
  *
- * @throws ScaleLimitError if the result would exceed `MAX_USER_SCALE_COUNT`.
+ * @throws ScaleLimitError if an insertion would exceed `MAX_USER_SCALE_COUNT`.
  */
 export function upsertUserScales(data: StudioData, scales: readonly Scale[]): StudioData {
   const userScales = new Map(data.userScales);
   for (const scale of scales) userScales.set(scale.id, scale);
-  if (userScales.size > MAX_USER_SCALE_COUNT) {
+  // `data` can be above the limit once records that were unreadable load again.
+  const hasInsertion = userScales.size > data.userScales.size;
+  if (hasInsertion && userScales.size > MAX_USER_SCALE_COUNT) {
     throw new ScaleLimitError(
       'tooManyScales',
       `userScales.size must be at most ${MAX_USER_SCALE_COUNT}, received ${userScales.size}`,
