@@ -64,7 +64,7 @@ test('the grid row of a removed degree is dropped', () => {
 
   const { launchGrid } = remapPatternByPitch(pattern, TRIAD, buildScale({ pitches: [700] }));
 
-  expect(launchGrid.flat()).not.toContain(true);
+  expect(launchGrid).toEqual([]);
 });
 
 test('an out-of-range step keeps its degree when the scale shrinks', () => {

@@ -36,7 +36,7 @@ function remapLaunchGrid(
   const rowsByDegree = new Map<number, boolean[]>();
   launchGrid.forEach((row, degree) => {
     const position = remapPosition({ degree, octave: 0 }, original, edited);
-    if (position?.octave === 0) rowsByDegree.set(position.degree, row);
+    if (position?.octave === 0 && row.includes(true)) rowsByDegree.set(position.degree, row);
   });
   const rowCount = Math.max(-1, ...rowsByDegree.keys()) + 1;
   return listIndices(rowCount).map(
