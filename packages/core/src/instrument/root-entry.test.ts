@@ -15,6 +15,7 @@ test.each([
   ['1 046,5', 1046.5],
   ['1.046,5', 1046.5],
   ['1,046.5', 1046.5],
+  ['\u0661,\u0660\u0660\u0660', 1000],
 ])('"%s" is %d Hz', (text, expectedHz) => {
   expect(parseRootHz(text)).toBe(expectedHz);
 });

@@ -1,5 +1,5 @@
 import { CoreError } from '../common/core-error';
-import { isInRange, parseDecimal, type NumberRange } from '../common/numbers';
+import { convertToLatinDigits, isInRange, parseDecimal, type NumberRange } from '../common/numbers';
 import { ROOT_HZ_RANGE } from '../settings/settings-constants';
 import { convertHzToMidiPitch } from '../tuning/note-names';
 
@@ -21,7 +21,10 @@ const THOUSANDS_PATTERN = /^([1-9])[\s.,](\d{3})(?!\d)/;
  * @example parseRootHz('293,5') // 293.5
  */
 export function parseRootHz(text: string): number {
-  const numberText = text.trim().replace(UNIT_PATTERN, '').replace(THOUSANDS_PATTERN, '$1$2');
+  const numberText = convertToLatinDigits(text)
+    .trim()
+    .replace(UNIT_PATTERN, '')
+    .replace(THOUSANDS_PATTERN, '$1$2');
   const rootHz = parseDecimal(numberText);
   if (rootHz === null) {
     throw new RootEntryError('rootNotANumber', `text must be a decimal number, received "${text}"`);

@@ -4,15 +4,21 @@ import { buildDegree } from '../../../test-support/builders';
 import { formatEqualDivisionName } from './equal-division';
 import { parseEqualDivisionQuery } from './equal-division-query';
 
-test.each(['17edo', '17-TET', ' 17 EDO ', '17–et', '17ed2', 'EDO 17', '17-tone equal temperament'])(
-  'the query "%s" names 17 divisions of the octave',
-  (query) => {
-    expect(parseEqualDivisionQuery(query)).toEqual({
-      divisionCount: 17,
-      period: buildDegree([2, 1]),
-    });
-  },
-);
+test.each([
+  '17edo',
+  '17-TET',
+  ' 17 EDO ',
+  '17–et',
+  '17ed2',
+  'EDO 17',
+  '\u06f1\u06f7edo',
+  '17-tone equal temperament',
+])('the query "%s" names 17 divisions of the octave', (query) => {
+  expect(parseEqualDivisionQuery(query)).toEqual({
+    divisionCount: 17,
+    period: buildDegree([2, 1]),
+  });
+});
 
 test.each([
   ['13ed3', [3, 1]],

@@ -1,5 +1,5 @@
 import { DEGREE_COUNT_RANGE, PERIOD_CENTS_RANGE } from '../../common/limits';
-import { isInRange } from '../../common/numbers';
+import { convertToLatinDigits, isInRange } from '../../common/numbers';
 import { createCentsDegree, createRatioDegree } from '../degrees';
 import type { Degree } from '../scale-schema';
 import type { EqualDivision } from './equal-division';
@@ -26,7 +26,7 @@ function parsePeriodSuffix(suffix: string): Degree | null {
  * a scale. It accepts `17edo`, `17-TET`, `EDO 17`, `13ed3`, `13edt`, `9ed3/2` and `9edf`.
  */
 export function parseEqualDivisionQuery(query: string): EqualDivision | null {
-  const compactQuery = query
+  const compactQuery = convertToLatinDigits(query)
     .normalize('NFKC')
     .toLowerCase()
     .replace(SEPARATOR_PATTERN, '')
