@@ -1,4 +1,4 @@
-import { SEPTIMAL_SCALE } from '@kleisma/core/test-support/galaxy';
+import { SEPTIMAL_SCALE } from '@kleisma/core/test-support/example-scales';
 import type { Page } from '@playwright/test';
 
 import { getButton, getControl, openApp, openTab, restartApp } from './support/app';

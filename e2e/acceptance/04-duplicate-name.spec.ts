@@ -1,4 +1,4 @@
-import { SEPTIMAL_SCALE } from '@kleisma/core/test-support/galaxy';
+import { SEPTIMAL_SCALE } from '@kleisma/core/test-support/example-scales';
 
 import { getControl, openApp } from '../support/app';
 import { saveDraftAs, tapDot } from '../support/galaxy';

@@ -1,6 +1,7 @@
 import { createDraftFromScale, getBuiltInScale, type Scale } from '@kleisma/core';
 import { buildPattern, buildScale } from '@kleisma/core/test-support/builders';
-import { buildDraft, SEPTIMAL_SCALE } from '@kleisma/core/test-support/galaxy';
+import { SEPTIMAL_SCALE } from '@kleisma/core/test-support/example-scales';
+import { buildDraft } from '@kleisma/core/test-support/galaxy';
 
 import { getButton, getControl } from '../support/app';
 import { getDotPoint, saveDraftAs, tapDot, zoomWithButton } from '../support/galaxy';

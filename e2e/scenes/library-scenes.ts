@@ -1,4 +1,5 @@
 import { buildScale } from '@kleisma/core/test-support/builders';
+import { SEPTIMAL_SCALE } from '@kleisma/core/test-support/example-scales';
 
 import { getButton, getHeader } from '../support/app';
 import {
@@ -13,15 +14,7 @@ import { LONGEST_NAME, STORED_DATA_BY_DEGREE_COUNT, TWO_DEGREE_SCALE, type Scene
 const USER_SCALES = {
   scales: [
     { ...TWO_DEGREE_SCALE, tradition: 'European historical temperaments' },
-    buildScale({
-      id: 'septimal',
-      name: 'Septimal',
-      pitches: [
-        [5, 4],
-        [3, 2],
-        [7, 4],
-      ],
-    }),
+    SEPTIMAL_SCALE,
     buildScale({
       id: 'imported',
       name: 'Tritave study',

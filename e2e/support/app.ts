@@ -1,5 +1,5 @@
-import { listStorageEntries } from '@kleisma/core';
-import { buildStudioData, type StudioFields } from '@kleisma/core/test-support/builders';
+import type { StudioFields } from '@kleisma/core/test-support/builders';
+import { listStorageEntries } from '@kleisma/core/test-support/storage-entries';
 import type { Locator, Page } from '@playwright/test';
 
 type Role = Parameters<Page['getByRole']>[0];
@@ -26,7 +26,7 @@ export async function seedStorage(page: Page, entries: [string, string][]) {
 
 /** Opens the preview. Without `storedData` it is a fresh install. */
 export async function openApp(page: Page, storedData?: StudioFields) {
-  if (storedData) await seedStorage(page, listStorageEntries(buildStudioData(storedData)));
+  if (storedData) await seedStorage(page, listStorageEntries(storedData));
   await page.goto('/');
   await getHeader(page).waitFor();
 }

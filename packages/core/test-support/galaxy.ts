@@ -11,16 +11,6 @@ export function buildDraft(fields?: Parameters<typeof buildScale>[0]): Draft {
   return { ...createDraftFromScale(buildScale(fields)), sourceScaleId: null };
 }
 
-export const SEPTIMAL_SCALE = buildScale({
-  id: 'septimal',
-  name: 'Septimal',
-  pitches: [
-    [5, 4],
-    [3, 2],
-    [7, 4],
-  ],
-});
-
 export const PHONE_VIEWPORT = { width: 390, height: 545 };
 
 /** The canvas on a small phone, a phone and a tablet in both orientations. */

@@ -1,19 +1,11 @@
-import { buildScale } from '@kleisma/core/test-support/builders';
+import { TRIAD_SCALE } from '@kleisma/core/test-support/example-scales';
 import { act } from '@testing-library/react-native';
 
 import { sendPointerEvent } from './pointers';
 import { pressControl, renderApp } from './render-app';
 import { createTestServices } from './test-services';
 
-/** With the root at 200 Hz, its degrees sound at 200, 250 and 300 Hz. */
-const TRIAD_SCALE = buildScale({
-  pitches: [
-    [5, 4],
-    [3, 2],
-  ],
-  isFixedTuning: true,
-});
-
+/** By default, the three degrees sound at 200, 250 and 300 Hz. */
 export async function renderKeyboard(settings = {}, scale = TRIAD_SCALE) {
   const storedData = {
     scales: [scale],

@@ -1,5 +1,5 @@
-import { listStorageEntries } from '@kleisma/core';
-import { buildStudioData, type StudioFields } from '@kleisma/core/test-support/builders';
+import type { StudioFields } from '@kleisma/core/test-support/builders';
+import { listStorageEntries } from '@kleisma/core/test-support/storage-entries';
 
 import { FakeAudioEngine } from '../../../dev/FakeAudioEngine';
 import { FakeSilentModeMonitor } from '../../../dev/fake-silent-mode-monitor';
@@ -13,7 +13,7 @@ export function createTestServices(storedData?: StudioFields) {
     silentModeMonitor: new FakeSilentModeMonitor(),
     acquireWakeLock: jest.fn(() => jest.fn()),
     acquireAudioFocus: jest.fn(() => jest.fn()),
-    storage: new MemoryStorage(storedData ? listStorageEntries(buildStudioData(storedData)) : []),
+    storage: new MemoryStorage(storedData ? listStorageEntries(storedData) : []),
     shareFile: jest.fn().mockResolvedValue(undefined),
     pickFiles: jest.fn().mockResolvedValue([]),
     triggerHaptic: jest.fn(),

@@ -30,6 +30,11 @@ export function listIndices(length: number): number[] {
   return Array.from({ length }, (_, index) => index);
 }
 
+/** Returns `[min, min + 1, …, max]`. */
+export function listIntegers({ min, max }: NumberRange): number[] {
+  return listIndices(max - min + 1).map((index) => min + index);
+}
+
 const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 
 /** Replaces the Arabic and Persian digits and separator, which those regions' keypads type. */

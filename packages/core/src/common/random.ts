@@ -1,3 +1,5 @@
+import type { NumberRange } from './numbers';
+
 export const MAX_RANDOM_SEED = 0xffffffff;
 
 /**
@@ -9,6 +11,21 @@ export function getSeededRandom(seed: number, index: number): number {
   hash = Math.imul(hash ^ (hash >>> 16), 0x21f0aaad);
   hash = Math.imul(hash ^ (hash >>> 15), 0x735a2d97);
   return ((hash ^ (hash >>> 15)) >>> 0) / (MAX_RANDOM_SEED + 1);
+}
+
+/** Returns the next element of a pseudo-random stream, in [0, 1). */
+export type RandomSource = () => number;
+
+export function createRandomSource(seed: number): RandomSource {
+  let drawCount = 0;
+  return () => {
+    drawCount += 1;
+    return getSeededRandom(seed, drawCount);
+  };
+}
+
+export function pickInteger(getRandom: RandomSource, { min, max }: NumberRange): number {
+  return min + Math.floor(getRandom() * (max - min + 1));
 }
 
 export function createRandomSeed(): number {

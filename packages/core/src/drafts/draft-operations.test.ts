@@ -2,11 +2,11 @@ import { buildDegree, buildScale } from '../../test-support/builders';
 import { buildDraft } from '../../test-support/galaxy';
 import { getBuiltInScale } from '../scales/built-in-scales';
 import { ROOT_DEGREE } from '../scales/degrees';
+import { replaceScalePitches } from '../scales/scale-pitches';
 import {
   clearDraftDegrees,
   createDraftFromScale,
   hasUnsavedChanges,
-  replaceScalePitches,
   toggleDraftDegree,
 } from './draft-operations';
 import { EMPTY_DRAFT } from './draft-schema';

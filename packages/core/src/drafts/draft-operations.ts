@@ -2,23 +2,16 @@ import isEqual from 'lodash.isequal';
 
 import { CoreError } from '../common/core-error';
 import { DEGREE_COUNT_RANGE } from '../common/limits';
-import { createScalePitches, getPeriodDegree } from '../scales/degrees';
-import { isSamePitch, PITCH_TOLERANCE_CENTS } from '../scales/normalize-degrees';
-import type { Degree, Scale, ScalePitches } from '../scales/scale-schema';
+import {
+  findDegreeIndex,
+  isSamePitch,
+  isWithinPeriod,
+  pickScalePitches,
+} from '../scales/scale-pitches';
+import type { Degree, Scale } from '../scales/scale-schema';
 import type { Draft } from './draft-schema';
 
 export class DraftError extends CoreError<'tooManyDegrees' | 'degreeOutsidePeriod'> {}
-
-/** Returns the degrees and period of a draft or scale, without its other fields. */
-export function pickScalePitches(pitches: ScalePitches): ScalePitches {
-  return createScalePitches(pitches.degrees, getPeriodDegree(pitches));
-}
-
-/** Returns `scale` with the degrees and period of `pitches`. */
-export function replaceScalePitches(scale: Scale, pitches: ScalePitches): Scale {
-  const { periodRatio, ...otherFields } = scale;
-  return { ...otherFields, ...pickScalePitches(pitches) };
-}
 
 export function createDraftFromScale(scale: Scale): Draft {
   return { ...pickScalePitches(scale), sourceScaleId: scale.id };
@@ -28,15 +21,6 @@ export function createDraftFromScale(scale: Scale): Draft {
 export function hasUnsavedChanges(draft: Draft, sourceScale: Scale | null): boolean {
   if (sourceScale === null) return draft.degrees.length > 1;
   return !isEqual(pickScalePitches(draft), pickScalePitches(sourceScale));
-}
-
-/** Returns the index of the degree at `cents`, or -1. */
-export function findDegreeIndex(pitches: ScalePitches, cents: number): number {
-  return pitches.degrees.findIndex((degree) => isSamePitch(degree.cents, cents));
-}
-
-export function isWithinPeriod(pitches: ScalePitches, cents: number): boolean {
-  return cents < pitches.periodCents - PITCH_TOLERANCE_CENTS;
 }
 
 function addDraftDegree(draft: Draft, degree: Degree): Draft {

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { createRatioDegree, createScalePitches, ROOT_DEGREE } from '../scales/degrees';
+import { createScalePitches, OCTAVE_PERIOD, ROOT_DEGREE } from '../scales/degrees';
 import { scalePitchesSchema } from '../scales/scale-schema';
 
 export const draftSchema = scalePitchesSchema.safeExtend({
@@ -12,6 +12,6 @@ export const draftSchema = scalePitchesSchema.safeExtend({
 export type Draft = z.infer<typeof draftSchema>;
 
 export const EMPTY_DRAFT: Draft = {
-  ...createScalePitches([ROOT_DEGREE], createRatioDegree(2, 1)),
+  ...createScalePitches([ROOT_DEGREE], OCTAVE_PERIOD),
   sourceScaleId: null,
 };

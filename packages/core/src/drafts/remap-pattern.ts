@@ -2,9 +2,8 @@ import { DEGREE_COUNT_RANGE } from '../common/limits';
 import { isInRange, listIndices } from '../common/numbers';
 import { MAX_LAUNCH_COLUMN_COUNT, STEP_OCTAVE_RANGE } from '../patterns/pattern-constants';
 import type { Pattern, Step } from '../patterns/pattern-schema';
-import { PITCH_TOLERANCE_CENTS } from '../scales/normalize-degrees';
+import { findDegreeIndex, PITCH_TOLERANCE_CENTS } from '../scales/scale-pitches';
 import type { ScalePitches } from '../scales/scale-schema';
-import { findDegreeIndex } from './draft-operations';
 
 type NotePosition = Pick<Step, 'degree' | 'octave'>;
 

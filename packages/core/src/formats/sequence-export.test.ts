@@ -1,4 +1,4 @@
-import { buildExportSequence } from '../../test-support/export-sequence';
+import { buildPatternSequence } from '../../test-support/pattern-sequence';
 import { getExportLength } from './sequence-export';
 
 test.each([
@@ -10,11 +10,11 @@ test.each([
   ['0 steps when the only note is beyond the scale', { notes: [12] }, 0],
   ['0 steps when the only cell is in a hidden column', { cells: [[0, 8]] }, 0],
 ])('one repeat is %s', (_, patternFields, expectedStepCount) => {
-  expect(getExportLength(buildExportSequence(patternFields), 1).stepCount).toBe(expectedStepCount);
+  expect(getExportLength(buildPatternSequence(patternFields), 1).stepCount).toBe(expectedStepCount);
 });
 
 test('the length counts both layers over all repeats', () => {
-  const sequence = buildExportSequence({ notes: [0, 1, 2], cells: [[0, 0]] });
+  const sequence = buildPatternSequence({ notes: [0, 1, 2], cells: [[0, 0]] });
 
   expect(getExportLength(sequence, 4)).toEqual({
     stepCount: 64,
@@ -25,7 +25,7 @@ test('the length counts both layers over all repeats', () => {
 });
 
 test.each([0, 17, 1.5, NaN])('repeatCount %d is rejected', (repeatCount) => {
-  expect(() => getExportLength(buildExportSequence({ notes: [0] }), repeatCount)).toThrow(
+  expect(() => getExportLength(buildPatternSequence({ notes: [0] }), repeatCount)).toThrow(
     `repeatCount must be an integer from 1 to 16, received ${repeatCount}`,
   );
 });

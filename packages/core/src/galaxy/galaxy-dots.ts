@@ -1,7 +1,6 @@
 import { clampToRange } from '../common/numbers';
-import { findDegreeIndex, isWithinPeriod } from '../drafts/draft-operations';
 import { createRatioDegree } from '../scales/degrees';
-import { isSamePitch } from '../scales/normalize-degrees';
+import { findDegreeIndex, isSamePitch, isWithinPeriod } from '../scales/scale-pitches';
 import type { Degree, ScalePitches } from '../scales/scale-schema';
 import { OCTAVE_CENTS } from '../tuning/cents';
 import { getPitchHue } from '../tuning/pitch-hue';

@@ -1,9 +1,9 @@
 import { getBuiltInScale } from '../scales/built-in-scales';
+import { splitScaleStepIndex } from '../tuning/pitch-context';
 import { createPattern } from './create-pattern';
 import { EXAMPLE_SCORES, type ExampleId } from './example-scores';
 import { replaceShownCells } from './grid-edits';
 import type { Pattern } from './pattern-schema';
-import { splitScaleStepIndex } from './step-edits';
 
 /** @example parseScoreLine('0+4 . 2') // [[0, 4], [], [2]] */
 function parseScoreLine(line: string): number[][] {

@@ -4,7 +4,6 @@ export const LAUNCH_COLUMN_COUNTS = [8, 16] as const;
 
 export type PlaybackMode = (typeof PLAYBACK_MODES)[number];
 export type StepLength = (typeof STEP_LENGTHS)[number];
-export type LaunchColumnCount = (typeof LAUNCH_COLUMN_COUNTS)[number];
 
 export const STEP_COUNT_RANGE = { min: 1, max: 32 } as const;
 export const STEP_OCTAVE_RANGE = { min: -2, max: 2 } as const;

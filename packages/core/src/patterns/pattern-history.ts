@@ -17,7 +17,7 @@ export interface PatternHistory {
   readonly gestureId: symbol | null;
 }
 
-export function getPatternContent(pattern: Pattern): PatternContent {
+function getPatternContent(pattern: Pattern): PatternContent {
   const { id, name, rebindNotice, updatedAt, ...content } = pattern;
   return content;
 }

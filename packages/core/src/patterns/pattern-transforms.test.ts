@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
+import { patternArbitrary } from '../../test-support/arbitraries';
 import { buildPattern } from '../../test-support/builders';
-import { patternArbitrary } from '../../test-support/export-arbitraries';
 import { listLitCells } from '../../test-support/pattern-notes';
 import { DEGREE_COUNT_RANGE } from '../common/limits';
 import { patternSchema } from './pattern-schema';

@@ -1,9 +1,8 @@
-import type { NumberRange } from '../common/numbers';
-import { getSeededRandom } from '../common/random';
+import { createRandomSource, pickInteger } from '../common/random';
+import { splitScaleStepIndex } from '../tuning/pitch-context';
 import { replaceShownCells } from './grid-edits';
 import type { Pattern, Step } from './pattern-schema';
 import { STEPS_PER_BEAT } from './sequence';
-import { splitScaleStepIndex } from './step-edits';
 
 const OFFBEAT_NOTE_PROBABILITY = 0.6;
 const BEAT_VELOCITY_RANGE = { min: 96, max: 116 };
@@ -23,27 +22,18 @@ interface MelodyOptions {
 function generateMelody(options: MelodyOptions): Step[] {
   const { stepCount, stepsPerBeat, degreeCount, randomSeed } = options;
   const maxLeap = Math.ceil(degreeCount * MAX_LEAP_FRACTION);
-  let sampleCount = 0;
-
-  function sampleFraction(): number {
-    sampleCount += 1;
-    return getSeededRandom(randomSeed, sampleCount);
-  }
-
-  function sampleInteger({ min, max }: NumberRange): number {
-    return min + Math.floor(sampleFraction() * (max - min + 1));
-  }
+  const getRandom = createRandomSource(randomSeed);
 
   const steps: Step[] = [];
   let scaleStepIndex = 0;
   for (let stepIndex = 0; stepIndex < stepCount; stepIndex += 1) {
     const isOnBeat = stepIndex % stepsPerBeat === 0;
     steps.push({
-      on: isOnBeat || sampleFraction() < OFFBEAT_NOTE_PROBABILITY,
+      on: isOnBeat || getRandom() < OFFBEAT_NOTE_PROBABILITY,
       ...splitScaleStepIndex(scaleStepIndex, degreeCount),
-      velocity: sampleInteger(isOnBeat ? BEAT_VELOCITY_RANGE : OFFBEAT_VELOCITY_RANGE),
+      velocity: pickInteger(getRandom, isOnBeat ? BEAT_VELOCITY_RANGE : OFFBEAT_VELOCITY_RANGE),
     });
-    scaleStepIndex = sampleInteger({
+    scaleStepIndex = pickInteger(getRandom, {
       min: Math.max(0, scaleStepIndex - maxLeap),
       max: Math.min(degreeCount, scaleStepIndex + maxLeap),
     });

@@ -1,7 +1,5 @@
-import { buildPattern } from '../../test-support/builders';
+import { buildPatternSequence } from '../../test-support/pattern-sequence';
 import { listIndices } from '../common/numbers';
-import { getBuiltInScale } from '../scales/built-in-scales';
-import { compileSequence } from './compile-sequence';
 import {
   getGridColumnIndex,
   getPatternStepIndex,
@@ -10,14 +8,8 @@ import {
   isSequenceSilent,
 } from './sequence';
 
-const CONTEXT = { scale: getBuiltInScale('12-tet-chromatic'), tuningId: '12tet', rootHz: 440 };
-
-function buildSequence(patternFields) {
-  return compileSequence(buildPattern(patternFields), CONTEXT, 120);
-}
-
 function listStepOrder(patternFields, outputLength) {
-  const sequence = buildSequence(patternFields);
+  const sequence = buildPatternSequence(patternFields);
   return listIndices(outputLength).map((stepIndex) => getPatternStepIndex(sequence, stepIndex));
 }
 
@@ -67,7 +59,7 @@ test('another seed gives another random order', () => {
 });
 
 test('the grid runs forward at its own length whatever the steps do', () => {
-  const sequence = buildSequence({ mode: 'reverse', stepCount: 3, launchColumns: 8 });
+  const sequence = buildPatternSequence({ mode: 'reverse', stepCount: 3, launchColumns: 8 });
 
   const columnIndices = listIndices(10).map((stepIndex) => getGridColumnIndex(sequence, stepIndex));
 
@@ -75,7 +67,7 @@ test('the grid runs forward at its own length whatever the steps do', () => {
 });
 
 test('a transport step plays its step and every lit cell of its column', () => {
-  const sequence = buildSequence({
+  const sequence = buildPatternSequence({
     notes: [0, 2],
     cells: [
       [4, 1],
@@ -94,7 +86,10 @@ test.each([
   ['1/16T', 1 / 12],
   ['1/32', 1 / 16],
 ])('a %s step lasts %f seconds at 120 BPM', (stepLength, expectedSeconds) => {
-  expect(getStepDurationSeconds(buildSequence({ stepLength }))).toBeCloseTo(expectedSeconds, 9);
+  expect(getStepDurationSeconds(buildPatternSequence({ stepLength }))).toBeCloseTo(
+    expectedSeconds,
+    9,
+  );
 });
 
 test.each([
@@ -103,5 +98,5 @@ test.each([
   [false, 'a step', { notes: [0] }],
   [false, 'a grid cell', { cells: [[0, 0]] }],
 ])('isSequenceSilent is %s for a pattern with %s', (isSilent, _, patternFields) => {
-  expect(isSequenceSilent(buildSequence(patternFields))).toBe(isSilent);
+  expect(isSequenceSilent(buildPatternSequence(patternFields))).toBe(isSilent);
 });

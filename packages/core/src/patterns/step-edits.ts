@@ -1,4 +1,5 @@
 import { getPositiveModulo, isInRange } from '../common/numbers';
+import { splitScaleStepIndex } from '../tuning/pitch-context';
 import { createEmptySteps } from './create-pattern';
 import { STEP_OCTAVE_RANGE, type PlaybackMode } from './pattern-constants';
 import type { Pattern, Step } from './pattern-schema';
@@ -6,17 +7,6 @@ import type { Pattern, Step } from './pattern-schema';
 /** Returns whether `step` is on and its degree exists in a scale of `degreeCount` degrees. */
 export function isStepPlayable(step: Step, degreeCount: number): boolean {
   return step.on && step.degree < degreeCount;
-}
-
-/** Returns the degree and octave that lie `scaleStepIndex` degrees above the root. */
-export function splitScaleStepIndex(
-  scaleStepIndex: number,
-  degreeCount: number,
-): Pick<Step, 'degree' | 'octave'> {
-  return {
-    degree: getPositiveModulo(scaleStepIndex, degreeCount),
-    octave: Math.floor(scaleStepIndex / degreeCount),
-  };
 }
 
 export function updateStep(pattern: Pattern, stepIndex: number, changes: Partial<Step>): Pattern {

@@ -4,6 +4,8 @@ import type { Degree, ScalePitches } from './scale-schema';
 
 export const ROOT_DEGREE: Degree = { cents: 0, ratioNum: 1, ratioDen: 1, label: null };
 
+export const OCTAVE_PERIOD = createRatioDegree(2, 1);
+
 export type RatioDegree = Degree & { ratioNum: number; ratioDen: number };
 
 /** Returns the degree of `numerator / denominator`, with the ratio in lowest terms. */
@@ -19,6 +21,13 @@ export function createRatioDegree(numerator: number, denominator: number): Ratio
 
 export function createCentsDegree(cents: number): Degree {
   return { cents, ratioNum: null, ratioDen: null, label: null };
+}
+
+/** Returns the degree of a parsed ratio. With a term above 2^53 it keeps only its cents. */
+export function createDegreeFromTerms(numerator: number, denominator: number): Degree {
+  return Number.isSafeInteger(numerator) && Number.isSafeInteger(denominator)
+    ? createRatioDegree(numerator, denominator)
+    : createCentsDegree(convertRatioToCents(numerator, denominator));
 }
 
 export function hasRatio(degree: Degree): degree is RatioDegree {

@@ -2,6 +2,7 @@ export * from './built-in-scales';
 export * from './degrees';
 export * from './normalize-degrees';
 export * from './rotate-scale';
+export * from './scale-pitches';
 export * from './scale-preview';
 export * from './scale-schema';
 export * from './search-scales';

@@ -1,8 +1,6 @@
 import { createCentsDegree, createRatioDegree, hasRatio, ROOT_DEGREE } from './degrees';
-import type { Degree, ScalePitches } from './scale-schema';
-
-/** Pitches closer than this are one pitch. It absorbs floating-point and six-decimal rounding. */
-export const PITCH_TOLERANCE_CENTS = 1e-5;
+import { PITCH_TOLERANCE_CENTS } from './scale-pitches';
+import type { Degree } from './scale-schema';
 
 /** A ratio moved by more periods than this cannot keep its terms below 2^53. */
 const MAX_EXACT_PERIOD_COUNT = 106;
@@ -13,18 +11,6 @@ export interface NormalizedDegrees {
   reducedCount: number;
   duplicateCount: number;
   wasReordered: boolean;
-}
-
-export function isSamePitch(firstCents: number, secondCents: number): boolean {
-  return Math.abs(firstCents - secondCents) < PITCH_TOLERANCE_CENTS;
-}
-
-export function haveSamePitches(first: ScalePitches, second: ScalePitches): boolean {
-  return (
-    first.degrees.length === second.degrees.length &&
-    isSamePitch(first.periodCents, second.periodCents) &&
-    first.degrees.every((degree, index) => isSamePitch(degree.cents, second.degrees[index].cents))
-  );
 }
 
 function getBigIntDivisor(first: bigint, second: bigint): bigint {

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { buildDegree, buildScale } from '../../test-support/builders';
 import { BUILT_IN_SCALES, getBuiltInScale } from './built-in-scales';
-import { haveSamePitches } from './normalize-degrees';
 import { rotateScalePitches } from './rotate-scale';
+import { haveSamePitches } from './scale-pitches';
 
 test('rotation measures every degree from the new root', () => {
   const { degrees } = rotateScalePitches(getBuiltInScale('maqam-rast'), 2);

@@ -1,7 +1,7 @@
 import type { NotePreview } from '../audio/audio-engine';
 import { clampToRange, listIndices } from '../common/numbers';
 import { DEFAULT_VELOCITY } from '../patterns/pattern-constants';
-import { getFrequencyHz, type PitchContext } from '../tuning/pitch-context';
+import { getFrequencyHz, splitScaleStepIndex, type PitchContext } from '../tuning/pitch-context';
 
 const TARGET_DURATION_MS = 5000;
 const NOTE_MS_RANGE = { min: 90, max: 260 };
@@ -20,8 +20,9 @@ export function getPreviewDegreeIndex(degreeCount: number, noteIndex: number): n
 export function createScalePreview(previewId: string, context: PitchContext): NotePreview {
   const degreeCount = context.scale.degrees.length;
   const frequenciesHz = listIndices(2 * degreeCount + 1).map((noteIndex) => {
-    const scaleStep = getPreviewScaleStep(degreeCount, noteIndex);
-    return getFrequencyHz(context, scaleStep % degreeCount, Math.floor(scaleStep / degreeCount));
+    const scaleStepIndex = getPreviewScaleStep(degreeCount, noteIndex);
+    const { degree, octave } = splitScaleStepIndex(scaleStepIndex, degreeCount);
+    return getFrequencyHz(context, degree, octave);
   });
   const noteMs = clampToRange(TARGET_DURATION_MS / frequenciesHz.length, NOTE_MS_RANGE);
   return { previewId, frequenciesHz, noteMs: Math.round(noteMs), velocity: DEFAULT_VELOCITY };

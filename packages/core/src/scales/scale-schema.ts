@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { DEGREE_COUNT_RANGE, PERIOD_CENTS_RANGE } from '../common/limits';
 import { createNumberSchema } from '../common/range-schemas';
 
-export const degreeSchema = z.object({
+const degreeSchema = z.object({
   cents: z.number().nonnegative(),
   ratioNum: z.int().positive().nullable(),
   ratioDen: z.int().positive().nullable(),

@@ -1,5 +1,6 @@
 import { normalizeName } from '../common/names';
-import type { Scale } from './scale-schema';
+import { pickScalePitches } from './scale-pitches';
+import type { Scale, ScalePitches } from './scale-schema';
 
 /** The part of a scale that its author chooses. */
 export type ScaleContent = Omit<Scale, 'id' | 'builtIn' | 'createdAt' | 'updatedAt'>;
@@ -14,4 +15,10 @@ export function createUserScale(content: ScaleContent, id: string, createdAt: st
     createdAt,
     updatedAt: createdAt,
   };
+}
+
+/** Wraps `pitches` in a fixed tuning that can be played but is not stored. */
+export function createUnsavedScale(pitches: ScalePitches, id: string): Scale {
+  const content = { ...pickScalePitches(pitches), name: '', tradition: null, isFixedTuning: true };
+  return createUserScale(content, id, '');
 }

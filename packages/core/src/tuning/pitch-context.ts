@@ -1,4 +1,5 @@
 import { CoreError } from '../common/core-error';
+import { getPositiveModulo } from '../common/numbers';
 import type { Scale } from '../scales/scale-schema';
 import { transposeFrequencyHz } from './cents';
 import { snapCents } from './snapping';
@@ -11,7 +12,7 @@ export interface PitchContext {
   rootHz: number;
 }
 
-export class PitchError extends CoreError<'degreeOutOfRange'> {}
+class PitchError extends CoreError<'degreeOutOfRange'> {}
 
 /**
  * Returns the cents above the root at which a degree sounds. `octaveOffset` moves by the scale's
@@ -40,4 +41,15 @@ export function getFrequencyHz(
   octaveOffset: number,
 ): number {
   return transposeFrequencyHz(context.rootHz, getSoundingCents(context, degreeIndex, octaveOffset));
+}
+
+/** Returns the degree and octave that lie `scaleStepIndex` degrees above the root. */
+export function splitScaleStepIndex(
+  scaleStepIndex: number,
+  degreeCount: number,
+): { degree: number; octave: number } {
+  return {
+    degree: getPositiveModulo(scaleStepIndex, degreeCount),
+    octave: Math.floor(scaleStepIndex / degreeCount),
+  };
 }

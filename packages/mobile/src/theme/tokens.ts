@@ -39,7 +39,6 @@ export const TEXT_SIZES = {
 
 export const RADII = { cell: 10, key: 12, card: 16, sheet: 22 } as const;
 
-export const SCREEN_MARGIN = 16;
 export const MIN_TOUCH_SIZE = 44;
 export const TRANSITION_MS = 200;
 

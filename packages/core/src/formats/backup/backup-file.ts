@@ -10,6 +10,7 @@ import {
   parseJsonRecord,
 } from '../../storage/record-schemas';
 import type { StudioData } from '../../studio/studio-data';
+import { encodeText } from '../bytes';
 import { BackupError } from './backup-error';
 import { assertBackupSize, assertRecordCounts, MAX_RECORD_JSON_LENGTH } from './backup-limits';
 
@@ -55,7 +56,7 @@ export function writeBackupFile(data: StudioData, createdAt: string): Uint8Array
     patterns: [...data.patterns.values()],
   };
   const json = JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, ...backup });
-  const bytes = new TextEncoder().encode(json);
+  const bytes = encodeText(json);
   assertBackupSize(bytes.length);
   return bytes;
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { patternArbitrary, pitchContextArbitrary } from '../../../test-support/export-arbitraries';
+import { patternArbitrary, pitchContextArbitrary } from '../../../test-support/arbitraries';
 import { readMidiEvents, readMidiNotes } from '../../../test-support/read-midi';
 import { listIndices } from '../../common/numbers';
 import { compileSequence, getStepDurationSeconds, getStepNotes } from '../../patterns';

@@ -1,15 +1,14 @@
 import { parseMidi } from 'midi-file';
 
 import { buildScale } from '../../../test-support/builders';
-import { buildExportSequence } from '../../../test-support/export-sequence';
+import { TRIAD_SCALE } from '../../../test-support/example-scales';
+import { buildPatternSequence } from '../../../test-support/pattern-sequence';
 import { readMidiEvents, readMidiNotes } from '../../../test-support/read-midi';
 import { listIndices } from '../../common/numbers';
 import { writeMidiFile } from './write-midi-file';
 
-// prettier-ignore
-const TRIAD_SCALE = buildScale({ pitches: [[5, 4], [3, 2]] });
-const BOTH_LAYERS = buildExportSequence({ notes: [1], cells: [[2, 0]] }, { scale: TRIAD_SCALE });
-const SIXTEEN_NOTES = buildExportSequence({ notes: new Array(16).fill(0) });
+const BOTH_LAYERS = buildPatternSequence({ notes: [1], cells: [[2, 0]] }, { scale: TRIAD_SCALE });
+const SIXTEEN_NOTES = buildPatternSequence({ notes: new Array(16).fill(0) });
 
 function writeFile(sequence, options = {}) {
   return writeMidiFile(sequence, { repeatCount: 1, midiLayout: 'standard', ...options });
@@ -36,22 +35,30 @@ describe('file structure', () => {
   });
 
   test.each([
-    ['standard', ['Tempo', 'Steps', 'Grid'], [1, 2]],
-    ['scaleSteps', ['Tempo', 'Steps', 'Grid'], [1, 2]],
-    ['mpe', ['Tempo', 'Steps and grid'], [1, 1]],
-  ])('the %s layout has the tracks %j', (midiLayout, trackNames, noteTrackIndices) => {
+    ['standard', ['Tempo', 'Steps', 'Grid']],
+    ['scaleSteps', ['Tempo', 'Steps', 'Grid']],
+    ['mpe', ['Tempo', 'Steps and grid']],
+  ])('the %s layout has the tracks %j', (midiLayout, expectedNames) => {
     const bytes = writeFile(BOTH_LAYERS, { midiLayout });
 
-    expect(listEvents(bytes, 'trackName').map((event) => event.text)).toEqual(trackNames);
-    expect(
-      readMidiNotes(bytes)
-        .slice(0, 2)
-        .map((note) => note.trackIndex),
-    ).toEqual(noteTrackIndices);
+    expect(listEvents(bytes, 'trackName').map((event) => event.text)).toEqual(expectedNames);
   });
 
+  test.each([
+    ['standard', [1, 2]],
+    ['scaleSteps', [1, 2]],
+    ['mpe', [1, 1]],
+  ])(
+    'the %s layout writes the steps and the grid to the tracks %j',
+    (midiLayout, expectedIndices) => {
+      const [stepNote, gridNote] = readMidiNotes(writeFile(BOTH_LAYERS, { midiLayout }));
+
+      expect([stepNote.trackIndex, gridNote.trackIndex]).toEqual(expectedIndices);
+    },
+  );
+
   test('the first track sets 4/4 and the tempo', () => {
-    const bytes = writeFile(buildExportSequence({ notes: [0] }, { tempoBpm: 40 }));
+    const bytes = writeFile(buildPatternSequence({ notes: [0] }, { tempoBpm: 40 }));
 
     expect(parseMidi(bytes).tracks[0].slice(1, 3)).toMatchObject([
       { type: 'timeSignature', numerator: 4, denominator: 4 },
@@ -60,7 +67,7 @@ describe('file structure', () => {
   });
 
   test('every track ends at the end of the last repeat, after trailing rests', () => {
-    const sequence = buildExportSequence({ notes: [0], stepCount: 32, stepLength: '1/4' });
+    const sequence = buildPatternSequence({ notes: [0], stepCount: 32, stepLength: '1/4' });
 
     const endEvents = listEvents(writeFile(sequence, { repeatCount: 16 }), 'endOfTrack');
 
@@ -68,7 +75,7 @@ describe('file structure', () => {
   });
 
   test('a shorter layer does not restart at a repeat', () => {
-    const sequence = buildExportSequence({ notes: [0], stepCount: 3, cells: [[0, 0]] });
+    const sequence = buildPatternSequence({ notes: [0], stepCount: 3, cells: [[0, 0]] });
 
     const notes = readMidiNotes(writeFile(sequence, { repeatCount: 2 }));
 
@@ -86,7 +93,7 @@ describe('standard layout', () => {
   ])('%d cents above %d Hz is note %d with bend %d', (cents, rootHz, noteNumber, bendValue) => {
     const scale = buildScale({ pitches: [cents] });
 
-    const notes = readMidiNotes(writeFile(buildExportSequence({ notes: [1] }, { scale, rootHz })));
+    const notes = readMidiNotes(writeFile(buildPatternSequence({ notes: [1] }, { scale, rootHz })));
 
     expect(notes).toMatchObject([{ noteNumber, bendValue }]);
   });
@@ -121,7 +128,7 @@ describe('standard layout', () => {
   test('a 15-note chord in mid-rotation uses each channel once', () => {
     const scale = buildScale({ pitches: listIndices(14).map((index) => 50 * (index + 1)) });
     const cells = listIndices(15).map((degreeIndex) => [degreeIndex, 1]);
-    const sequence = buildExportSequence({ notes: [0], stepCount: 8, cells }, { scale });
+    const sequence = buildPatternSequence({ notes: [0], stepCount: 8, cells }, { scale });
 
     const chordNotes = readMidiNotes(writeFile(sequence)).slice(1);
 
@@ -131,7 +138,7 @@ describe('standard layout', () => {
   test('a released note is not bent again', () => {
     const scale = buildScale({ pitches: [25, 700] });
 
-    const bytes = writeFile(buildExportSequence({ notes: [1, 2] }, { scale }));
+    const bytes = writeFile(buildPatternSequence({ notes: [1, 2] }, { scale }));
 
     expect(listEvents(bytes, 'pitchBend')).toMatchObject([
       { tick: 0, channel: 0, value: 1024 },
@@ -163,7 +170,7 @@ describe('MPE layout', () => {
 
 describe('scale steps layout', () => {
   const notes = [0, 2, { degree: 0, octave: 1 }, { degree: 2, octave: -1 }];
-  const sequence = buildExportSequence({ notes }, { scale: TRIAD_SCALE, rootHz: 440 });
+  const sequence = buildPatternSequence({ notes }, { scale: TRIAD_SCALE, rootHz: 440 });
   const bytes = writeFile(sequence, { midiLayout: 'scaleSteps' });
 
   test('the root is note 60 and each degree is the next key', () => {

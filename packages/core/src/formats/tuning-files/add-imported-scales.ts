@@ -1,6 +1,6 @@
 import { MAX_USER_SCALE_COUNT } from '../../common/limits';
 import { createNameAllocator } from '../../common/names';
-import { haveSamePitches } from '../../scales/normalize-degrees';
+import { haveSamePitches } from '../../scales/scale-pitches';
 import type { Scale, ScalePitches } from '../../scales/scale-schema';
 import { createUserScale, type ScaleContent } from '../../scales/user-scale';
 import { upsertUserScales } from '../../studio/scale-operations';

@@ -1,7 +1,11 @@
-import { getPositiveModulo, listIndices } from '../../common/numbers';
+import { listIndices } from '../../common/numbers';
 import { SEMITONE_CENTS } from '../../tuning/cents';
 import { convertHzToMidiPitch, convertMidiPitchToHz } from '../../tuning/note-names';
-import { getSoundingCents, type PitchContext } from '../../tuning/pitch-context';
+import {
+  getSoundingCents,
+  splitScaleStepIndex,
+  type PitchContext,
+} from '../../tuning/pitch-context';
 import { MIDI_NOTE_RANGE, ROOT_MIDI_NOTE } from '../midi/midi-layouts';
 import { sanitizeLine } from './text-lines';
 
@@ -15,11 +19,9 @@ function listCommentLines(text: string): string[] {
 /** Returns the pitch of the key `noteNumber` in cents above 12-TET MIDI note 0. */
 function getKeyCents(context: PitchContext, noteNumber: number): number {
   const degreeCount = context.scale.degrees.length;
-  const scaleStepIndex = noteNumber - ROOT_MIDI_NOTE;
-  const degreeIndex = getPositiveModulo(scaleStepIndex, degreeCount);
-  const octaveOffset = Math.floor(scaleStepIndex / degreeCount);
+  const { degree, octave } = splitScaleStepIndex(noteNumber - ROOT_MIDI_NOTE, degreeCount);
   const rootCents = convertHzToMidiPitch(context.rootHz) * SEMITONE_CENTS;
-  return rootCents + getSoundingCents(context, degreeIndex, octaveOffset);
+  return rootCents + getSoundingCents(context, degree, octave);
 }
 
 /**

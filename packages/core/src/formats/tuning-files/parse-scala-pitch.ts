@@ -1,6 +1,6 @@
-import { createCentsDegree, createRatioDegree } from '../../scales/degrees';
+import { createCentsDegree, createDegreeFromTerms } from '../../scales/degrees';
 import type { Degree } from '../../scales/scale-schema';
-import { convertRatioToCents, OCTAVE_CENTS } from '../../tuning/cents';
+import { OCTAVE_CENTS } from '../../tuning/cents';
 import type { SourceLine } from './text-lines';
 import { createLineError } from './tuning-file-error';
 
@@ -28,9 +28,7 @@ function parseRatio(text: string): Degree | null {
   const numerator = Number(match[1]);
   const denominator = Number(match[2] ?? 1);
   if (numerator === 0 || denominator === 0) return null;
-  return Number.isSafeInteger(numerator) && Number.isSafeInteger(denominator)
-    ? createRatioDegree(numerator, denominator)
-    : createCentsDegree(convertRatioToCents(numerator, denominator));
+  return createDegreeFromTerms(numerator, denominator);
 }
 
 /**

@@ -1,6 +1,6 @@
 import { listIndices } from '../../common/numbers';
 import { getPeriodDegree, hasRatio } from '../../scales/degrees';
-import { isSamePitch } from '../../scales/normalize-degrees';
+import { isSamePitch } from '../../scales/scale-pitches';
 import type { Degree } from '../../scales/scale-schema';
 import { getNearestNote } from '../../tuning/note-names';
 import { getFrequencyHz, getSoundingCents, type PitchContext } from '../../tuning/pitch-context';

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
+import { pitchContextArbitrary } from '../../../test-support/arbitraries';
 import { buildScale } from '../../../test-support/builders';
-import { pitchContextArbitrary } from '../../../test-support/export-arbitraries';
-import { buildExportSequence } from '../../../test-support/export-sequence';
+import { TRIAD_SCALE } from '../../../test-support/example-scales';
+import { buildPatternSequence } from '../../../test-support/pattern-sequence';
 import { readMidiNotes } from '../../../test-support/read-midi';
 import { getBuiltInScale } from '../../scales';
 import { getFrequencyHz, getSoundingCents } from '../../tuning';
@@ -10,8 +11,6 @@ import { writeMidiFile } from '../midi';
 import { parseScalaScale } from './parse-scala-scale';
 import { writeTuningFile } from './write-tuning-file';
 
-// prettier-ignore
-const TRIAD_SCALE = buildScale({ name: 'Triad', pitches: [[5, 4], [3, 2]] });
 const TRIAD_CONTEXT = { scale: TRIAD_SCALE, tuningId: 'ji', rootHz: 261.63 };
 
 function writeText(format, contextFields = {}) {
@@ -130,7 +129,7 @@ describe('.tun', () => {
 
   test('a key of the scale steps MIDI layout has the frequency of playback', () => {
     const context = { ...TRIAD_CONTEXT, tuningId: '19tet', rootHz: 300 };
-    const sequence = buildExportSequence({ notes: [{ degree: 1, octave: -2 }] }, context);
+    const sequence = buildPatternSequence({ notes: [{ degree: 1, octave: -2 }] }, context);
     const [note] = readMidiNotes(
       writeMidiFile(sequence, { repeatCount: 1, midiLayout: 'scaleSteps' }),
     );

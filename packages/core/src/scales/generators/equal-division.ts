@@ -1,7 +1,7 @@
 import { listIndices } from '../../common/numbers';
 import { OCTAVE_CENTS } from '../../tuning/cents';
 import { createCentsDegree, createScalePitches, hasRatio, ROOT_DEGREE } from '../degrees';
-import { isSamePitch } from '../normalize-degrees';
+import { isSamePitch } from '../scale-pitches';
 import type { Degree, ScalePitches } from '../scale-schema';
 
 export interface EqualDivision {

@@ -1,4 +1,5 @@
-import { DEGREE_COUNT_RANGE, listIndices } from '../../common';
+import { DEGREE_COUNT_RANGE } from '../../common';
+import { listIntegers } from '../../common/numbers';
 import {
   createProductSet,
   createStepGenerator,
@@ -16,10 +17,6 @@ import {
 } from '.';
 
 // Each list is built from the ranges and options that the controls of Explore tunings receive.
-
-function listIntegers({ min, max }) {
-  return listIndices(max - min + 1).map((index) => min + index);
-}
 
 function listSubsets(elements, subsetSize) {
   if (subsetSize === 0) return [[]];

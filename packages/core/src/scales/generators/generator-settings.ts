@@ -1,9 +1,9 @@
+import { OCTAVE_PERIOD } from '../degrees';
 import type { ScalePitches } from '../scale-schema';
 import { createEqualDivisionPitches, type EqualDivision } from './equal-division';
 import { createHarmonicSegmentPitches, type HarmonicSegment } from './harmonic-segment';
 import { createMosPitches, resolveMosMode, type MosParameters } from './moment-of-symmetry';
 import { MOS_PRESETS } from './mos-presets';
-import { OCTAVE_PERIOD } from './periods';
 import { createProductSet, createProductSetPitches, type ProductSet } from './product-set';
 
 export const TUNING_FAMILY_IDS = ['equalDivision', 'mos', 'harmonicSegment', 'productSet'] as const;

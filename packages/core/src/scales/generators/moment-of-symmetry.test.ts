@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { listStepCents } from '../../../test-support/pitch-lists';
-import { getPositiveModulo, listIndices } from '../../common/numbers';
+import { getPositiveModulo, listIndices, listIntegers } from '../../common/numbers';
 import { scalePitchesSchema } from '../scale-schema';
 import {
   countMosModes,
@@ -70,9 +70,9 @@ test('a size whose small step is under one cent is not offered', () => {
 test('the sizes are exactly the chain lengths that are well-formed', () => {
   fc.assert(
     fc.property(wholeCents, (cents) => {
-      const expectedNoteCounts = listIndices(73)
-        .slice(2)
-        .filter((noteCount) => isWellFormed(cents, noteCount));
+      const expectedNoteCounts = listIntegers({ min: 2, max: 72 }).filter((noteCount) =>
+        isWellFormed(cents, noteCount),
+      );
 
       expect(listNoteCounts(createCentsGenerator(cents))).toEqual(expectedNoteCounts);
     }),

@@ -1,11 +1,10 @@
 import { DEGREE_COUNT_RANGE } from '../../common/limits';
 import { listIndices } from '../../common/numbers';
 import { OCTAVE_CENTS } from '../../tuning/cents';
-import { createCentsDegree, createScalePitches, ROOT_DEGREE } from '../degrees';
-import { isSamePitch } from '../normalize-degrees';
+import { createCentsDegree, createScalePitches, OCTAVE_PERIOD, ROOT_DEGREE } from '../degrees';
+import { isSamePitch } from '../scale-pitches';
 import type { ScalePitches } from '../scale-schema';
 import { getGeneratorCents, type MosGenerator } from './mos-generator';
-import { OCTAVE_PERIOD } from './periods';
 
 /** Sizes with a smaller step are not offered, because their notes sound like duplicates. */
 const MIN_STEP_CENTS = 1;

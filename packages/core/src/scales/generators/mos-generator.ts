@@ -1,7 +1,7 @@
 import { DEGREE_COUNT_RANGE } from '../../common/limits';
-import { clampToRange, listIndices, type NumberRange } from '../../common/numbers';
+import { clampToRange, listIntegers, type NumberRange } from '../../common/numbers';
 import { OCTAVE_CENTS } from '../../tuning/cents';
-import { PITCH_TOLERANCE_CENTS } from '../normalize-degrees';
+import { PITCH_TOLERANCE_CENTS } from '../scale-pitches';
 
 export const GENERATOR_CENTS_RANGE = { min: 10, max: 1190 } as const;
 export const GENERATOR_DIVISION_COUNT_RANGE = { min: 5, max: DEGREE_COUNT_RANGE.max } as const;
@@ -46,9 +46,8 @@ export function findNearestStepGenerator(cents: number): StepGenerator {
   function getErrorCents(generator: StepGenerator): number {
     return Math.abs(getGeneratorCents(generator) - cents);
   }
-  const { min, max } = GENERATOR_DIVISION_COUNT_RANGE;
-  return listIndices(max - min + 1)
-    .map((index) => roundGeneratorToDivision(cents, min + index))
+  return listIntegers(GENERATOR_DIVISION_COUNT_RANGE)
+    .map((divisionCount) => roundGeneratorToDivision(cents, divisionCount))
     .reduce((nearest, candidate) =>
       getErrorCents(candidate) < getErrorCents(nearest) - PITCH_TOLERANCE_CENTS
         ? candidate

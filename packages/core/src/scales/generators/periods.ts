@@ -1,8 +1,6 @@
-import { createRatioDegree } from '../degrees';
-import { isSamePitch } from '../normalize-degrees';
+import { createRatioDegree, OCTAVE_PERIOD } from '../degrees';
+import { isSamePitch } from '../scale-pitches';
 import type { Degree } from '../scale-schema';
-
-export const OCTAVE_PERIOD = createRatioDegree(2, 1);
 
 /** The periods that can be chosen without typing. */
 export const NAMED_PERIODS = {

@@ -1,8 +1,7 @@
-import { createRatioDegree, createScalePitches } from '../degrees';
+import { createRatioDegree, createScalePitches, OCTAVE_PERIOD } from '../degrees';
 import { normalizeDegrees } from '../normalize-degrees';
 import { rotateScalePitches } from '../rotate-scale';
 import type { ScalePitches } from '../scale-schema';
-import { OCTAVE_PERIOD } from './periods';
 
 /** Even factors would only repeat these an octave higher. */
 export const PRODUCT_SET_FACTORS: readonly number[] = [1, 3, 5, 7, 9, 11, 13, 15, 17, 19, 21, 23];

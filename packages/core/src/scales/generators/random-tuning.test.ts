@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { listIndices, MAX_RANDOM_SEED } from '../../common';
-import { haveSamePitches } from '../normalize-degrees';
+import { haveSamePitches } from '../scale-pitches';
 import {
   DEFAULT_GENERATOR_SETTINGS,
   generatePitches,

@@ -1,7 +1,7 @@
-import { isInRange, type NumberRange } from '../../common/numbers';
-import { getSeededRandom } from '../../common/random';
+import { isInRange } from '../../common/numbers';
+import { createRandomSource, pickInteger, type RandomSource } from '../../common/random';
 import { OCTAVE_CENTS } from '../../tuning/cents';
-import { haveSamePitches } from '../normalize-degrees';
+import { haveSamePitches } from '../scale-pitches';
 import type { EqualDivision } from './equal-division';
 import { generatePitches, TUNING_FAMILY_IDS, type GeneratorSettings } from './generator-settings';
 import { HARMONIC_SERIES_IDS, type HarmonicSegment } from './harmonic-segment';
@@ -23,13 +23,6 @@ const MOS_DIVISION_COUNT_RANGE = { min: 13, max: 31 };
 const MOS_NOTE_COUNT_RANGE = { min: 5, max: 12 };
 const RANDOM_FIRST_HARMONIC_RANGE = { min: 5, max: 16 };
 const MAX_FACTOR = 15;
-
-/** Returns the next value of a pseudo-random stream, in [0, 1). */
-type RandomSource = () => number;
-
-function pickInteger(getRandom: RandomSource, { min, max }: NumberRange): number {
-  return min + Math.floor(getRandom() * (max - min + 1));
-}
 
 function pickElement<Element>(getRandom: RandomSource, elements: readonly Element[]): Element {
   return elements[Math.floor(getRandom() * elements.length)];
@@ -82,11 +75,7 @@ export function randomizeGeneratorSettings(
   settings: GeneratorSettings,
   seed: number,
 ): GeneratorSettings {
-  let drawCount = 0;
-  function getRandom(): number {
-    drawCount += 1;
-    return getSeededRandom(seed, drawCount);
-  }
+  const getRandom = createRandomSource(seed);
 
   const currentPitches = generatePitches(settings);
   while (true) {

@@ -1,4 +1,4 @@
-import { haveSamePitches } from '../normalize-degrees';
+import { haveSamePitches } from '../scale-pitches';
 import type { Scale, ScalePitches } from '../scale-schema';
 
 /**

@@ -1,6 +1,5 @@
 import { CoreError } from '../../common/core-error';
-import { createScalePitches, getPeriodDegree, ROOT_DEGREE } from '../degrees';
-import { OCTAVE_PERIOD } from '../generators/periods';
+import { createScalePitches, getPeriodDegree, OCTAVE_PERIOD, ROOT_DEGREE } from '../degrees';
 import type { Degree, ScalePitches } from '../scale-schema';
 import { parsePastedScalaFile, splitPitchLines } from './pasted-text';
 import { formatPitchText } from './pitch-text';
@@ -59,7 +58,7 @@ export function createPitchForm(
   return setLines({ root, lines, period: createField(getPeriodDegree(pitches)) }, lines);
 }
 
-function checkSize(name: string, size: number, maxSize: number): void {
+function assertMaxSize(name: string, size: number, maxSize: number): void {
   if (size <= maxSize) return;
   throw new PitchFormError('textTooLong', `${name} must be at most ${maxSize}, received ${size}`);
 }
@@ -78,7 +77,7 @@ function replaceLine(
   }));
   const lines = [...form.lines];
   lines.splice(lineIndex, replacedCount, ...newLines);
-  if (lines.length > form.lines.length) checkSize('lines.length', lines.length, MAX_LINE_COUNT);
+  if (lines.length > form.lines.length) assertMaxSize('lines.length', lines.length, MAX_LINE_COUNT);
   return { form: setLines(form, lines), cursorLineId: newLines[newLines.length - 1].id };
 }
 
@@ -89,7 +88,7 @@ function replaceLine(
  * @throws PitchFormError if `text` or the resulting form is too long.
  */
 export function setPitchLineText(form: PitchForm, lineIndex: number, text: string): PitchFormEdit {
-  checkSize('text.length', text.length, MAX_EDIT_LENGTH);
+  assertMaxSize('text.length', text.length, MAX_EDIT_LENGTH);
   const filePitches = parsePastedScalaFile(text);
   if (filePitches) {
     const { lines, period } = createPitchForm(filePitches);

@@ -1,8 +1,8 @@
 import { CoreError, type ErrorValues } from '../../common/core-error';
 import { PERIOD_CENTS_RANGE } from '../../common/limits';
 import { convertToLatinDigits, isInRange, parseDecimal } from '../../common/numbers';
-import { convertRatioToCents, OCTAVE_CENTS } from '../../tuning/cents';
-import { createCentsDegree, createRatioDegree, hasRatio } from '../degrees';
+import { OCTAVE_CENTS } from '../../tuning/cents';
+import { createCentsDegree, createDegreeFromTerms, hasRatio } from '../degrees';
 import type { Degree } from '../scale-schema';
 
 /** Twenty octaves in either direction. */
@@ -41,9 +41,7 @@ const COMMENT_PATTERN = /^([^!"“]*)!.*$/;
 
 function parseRatio(numerator: number, denominator: number, text: string): Degree {
   if (numerator <= 0 || denominator <= 0) throw new PitchTextError('invalidRatio', text);
-  return [numerator, denominator].every(Number.isSafeInteger)
-    ? createRatioDegree(numerator, denominator)
-    : createCentsDegree(convertRatioToCents(numerator, denominator));
+  return createDegreeFromTerms(numerator, denominator);
 }
 
 function parseFraction([text, firstText, operator, secondText]: string[]): Degree {

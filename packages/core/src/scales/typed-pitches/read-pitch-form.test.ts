@@ -1,8 +1,8 @@
 import { buildDegree, buildScale } from '../../../test-support/builders';
 import { joinRatios } from '../../../test-support/pitch-lists';
 import { listIndices } from '../../common/numbers';
-import { pickScalePitches } from '../../drafts';
 import { BUILT_IN_SCALES } from '../built-in-scales';
+import { pickScalePitches } from '../scale-pitches';
 import { createPitchForm, setPeriodText, setPitchLineText } from './pitch-form';
 import { readPitchForm } from './read-pitch-form';
 

@@ -1,7 +1,7 @@
 import { DEGREE_COUNT_RANGE } from '../../common/limits';
-import { createScalePitches } from '../degrees';
-import { OCTAVE_PERIOD } from '../generators/periods';
-import { isSamePitch, normalizeDegrees } from '../normalize-degrees';
+import { createScalePitches, OCTAVE_PERIOD } from '../degrees';
+import { normalizeDegrees } from '../normalize-degrees';
+import { isSamePitch } from '../scale-pitches';
 import type { Degree, ScalePitches } from '../scale-schema';
 import type { PitchField, PitchForm } from './pitch-form';
 import {

@@ -1,5 +1,4 @@
-import { replaceScalePitches } from '../../drafts/draft-operations';
-import { haveSamePitches } from '../normalize-degrees';
+import { haveSamePitches, replaceScalePitches } from '../scale-pitches';
 import type { Scale, ScalePitches } from '../scale-schema';
 
 /**

@@ -1,6 +1,7 @@
 import { createDraftFromScale, EMPTY_DRAFT, getBuiltInScale } from '@kleisma/core';
 import { buildPattern } from '@kleisma/core/test-support/builders';
-import { buildDraft, SEPTIMAL_SCALE } from '@kleisma/core/test-support/galaxy';
+import { SEPTIMAL_SCALE } from '@kleisma/core/test-support/example-scales';
+import { buildDraft } from '@kleisma/core/test-support/galaxy';
 import { listStepDegrees } from '@kleisma/core/test-support/pattern-notes';
 import { openStorage } from '@kleisma/core/test-support/storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';

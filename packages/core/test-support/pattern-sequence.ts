@@ -2,7 +2,7 @@ import { compileSequence, getBuiltInScale, type PitchContext } from '../src';
 import { buildPattern } from './builders';
 
 /** Compiles a pattern. The defaults are 12-TET chromatic, unsnapped, on 261.63 Hz at 120 BPM. */
-export function buildExportSequence(
+export function buildPatternSequence(
   patternFields: Parameters<typeof buildPattern>[0],
   { tempoBpm = 120, ...contextFields }: Partial<PitchContext> & { tempoBpm?: number } = {},
 ) {
