@@ -52,11 +52,11 @@ test('the phone app sends its settings and its pattern to the WebView', async ()
 
 test('the screen stays awake from Play until Stop', async () => {
   await renderPlayingApp();
-  expect(activateKeepAwakeAsync).toHaveBeenCalledWith('playback');
+  expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
   expect(deactivateKeepAwake).not.toHaveBeenCalled();
 
   await pressControl('button', 'Stop');
-  expect(deactivateKeepAwake).toHaveBeenCalledWith('playback');
+  expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
 });
 
 test('a loss of audio focus resets the play button', async () => {
