@@ -1,6 +1,7 @@
-import { getButton, getControl, openApp, openTab } from '../support/app';
+import { openApp, openTab } from '../support/app';
 import { exportMidiNotes } from '../support/export';
 import { activateBuiltInScale } from '../support/library';
+import { enterMelody } from '../support/patterns';
 import { expect, test } from '../support/test';
 
 test('acceptance check 9: 50 cents above C4 exports as note 60 with bend 10240', async ({
@@ -9,9 +10,7 @@ test('acceptance check 9: 50 cents above C4 exports as note 60 with bend 10240',
   await openApp(page);
   await activateBuiltInScale(page, '24-TET chromatic');
   await openTab(page, 'Sequencer');
-  await getButton(page, /^Step 1,/).tap();
-  await getControl(page, 'radio', /^Degree 1,/).tap();
-  await getButton(page, 'Close').tap({ position: { x: 20, y: 20 } });
+  await enterMelody(page, [1]);
 
   const notes = await exportMidiNotes(page);
 

@@ -1,6 +1,6 @@
 import type { Settings } from '@kleisma/core';
 
-import { getButton, getControl } from '../support/app';
+import { getButton, getControl, tapSheetBackdrop } from '../support/app';
 import { getFxPad, latchKeys, openFxDrawer, typeRoot } from '../support/keyboard';
 import { createTouchscreen, getElementPoint } from '../support/touch';
 import { STORED_DATA_BY_DEGREE_COUNT, type Scene } from './scene';
@@ -64,7 +64,7 @@ export const INSTRUMENT_SCENES: Scene[] = [
   }),
   createScene('root-discard', {}, async (page) => {
     await typeRoot(page, '5000');
-    await getButton(page, 'Close').tap({ position: { x: 10, y: 10 } });
+    await tapSheetBackdrop(page);
     await getButton(page, 'Discard').waitFor();
   }),
   createScene('fx-default', {}, openFxDrawer),

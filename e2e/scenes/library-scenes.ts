@@ -1,7 +1,7 @@
 import { buildScale } from '@kleisma/core/test-support/builders';
 import { SEPTIMAL_SCALE } from '@kleisma/core/test-support/example-scales';
 
-import { getButton, getHeader } from '../support/app';
+import { getButton, getControl, getHeader, tapSheetBackdrop } from '../support/app';
 import {
   chooseScaleAction,
   openBuiltInScale,
@@ -110,6 +110,17 @@ export const LIBRARY_SCENES: Scene[] = [
       await chooseScaleAction(page, 'Rename');
       await page.getByRole('textbox', { name: 'Name' }).fill('septimal');
       await getButton(page, 'Save').tap();
+    },
+  },
+  {
+    name: 'scale-detail-rename-discard',
+    storedData: USER_SCALES,
+    prepareState: async (page) => {
+      await openUserScale(page, 'Tritave study');
+      await chooseScaleAction(page, 'Rename');
+      await getControl(page, 'textbox', 'Name').fill('Tritave');
+      await tapSheetBackdrop(page);
+      await getButton(page, 'Discard').waitFor();
     },
   },
   {

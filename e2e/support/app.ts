@@ -39,3 +39,8 @@ export async function restartApp(page: Page) {
 export async function openTab(page: Page, tabName: string) {
   await getControl(page, 'tab', tabName).tap();
 }
+
+/** The sheet covers the backdrop's centre, so this taps its corner. */
+export async function tapSheetBackdrop(page: Page) {
+  await getButton(page, 'Close').tap({ position: { x: 10, y: 10 } });
+}

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getButton, getControl } from './app';
+import { getButton, getControl, tapSheetBackdrop } from './app';
 
 export function getStepCell(page: Page, stepNumber: number) {
   return getButton(page, new RegExp(`^Step ${stepNumber},`));
@@ -31,5 +31,5 @@ export async function enterMelody(page: Page, degreeIndices: number[]) {
     if (stepIndex > 0) await getButton(page, 'Next step').tap();
     await getControl(page, 'radio', new RegExp(`^Degree ${degreeIndex},`)).tap();
   }
-  await getButton(page, 'Close').tap({ position: { x: 10, y: 10 } });
+  await tapSheetBackdrop(page);
 }

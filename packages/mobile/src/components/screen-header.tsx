@@ -1,10 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from './app-text';
-import { IconButton } from './icon-button';
+import { BackButton } from './back-button';
 
 interface ScreenHeaderProps {
   title: string;
@@ -14,11 +12,9 @@ interface ScreenHeaderProps {
 
 /** The back button and title of a screen pushed onto the Library stack. */
 export function ScreenHeader({ title, children }: ScreenHeaderProps): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
     <View className="flex-row items-center gap-3 px-4 py-2.5">
-      <IconButton icon="chevron-left" label={t('actions.back')} onPress={navigation.goBack} />
+      <BackButton />
       <AppText role="heading" size="heading" weight="display" numberOfLines={1} className="flex-1">
         {title}
       </AppText>

@@ -10,7 +10,6 @@ export interface Choice<Value> extends LabelledOption<Value> {
   description?: string;
   icon?: IconName;
   isDestructive?: boolean;
-  disabled?: boolean;
 }
 
 export interface ChoiceRequest<Value> {

@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { createDiscardRequest } from '../dialogs/discard-request';
 import { useDialogs } from '../dialogs/use-dialogs';
 
 /**
@@ -10,19 +10,13 @@ import { useDialogs } from '../dialogs/use-dialogs';
  * press. Returns a function that disables the question, to call once the text is saved.
  */
 export function useDiscardGuard(hasUnsavedText: boolean, message: string): () => void {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { requestConfirmation } = useDialogs();
   const isDisabledRef = useRef(false);
 
   function confirmDiscard(): Promise<boolean> {
     Keyboard.dismiss();
-    return requestConfirmation({
-      title: t('discardTextTitle'),
-      message,
-      confirmLabel: t('actions.discard'),
-      isDestructive: true,
-    });
+    return requestConfirmation(createDiscardRequest(message));
   }
 
   usePreventRemove(hasUnsavedText, async ({ data }) => {

@@ -1,11 +1,11 @@
 import { clampToRange, type PitchContext } from '@kleisma/core';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { AnimatedPitchCircle } from '../../components/animated-pitch-circle';
 import { AppText } from '../../components/app-text';
+import { BackButton } from '../../components/back-button';
 import { IconButton } from '../../components/icon-button';
 import type { TuningDescription } from './describe-tuning';
 
@@ -13,9 +13,6 @@ import type { TuningDescription } from './describe-tuning';
 const CIRCLE_HEIGHT_FRACTION = 0.4;
 const RESERVED_HEIGHT = 240;
 const CIRCLE_SIZE_RANGE = { min: 104, max: 300 };
-
-/** The display font's default figures are lower-case, which misaligns a name such as 17-EDO. */
-const LINING_FIGURES_STYLE: TextStyle = { fontVariant: ['lining-nums'] };
 
 interface TuningOverviewProps {
   context: PitchContext;
@@ -32,8 +29,7 @@ export function TuningOverview({
   isCompact,
   onRandomize,
 }: TuningOverviewProps): ReactElement {
-  const { t } = useTranslation(['explore', 'common']);
-  const navigation = useNavigation();
+  const { t } = useTranslation('explore');
   const circleSize = clampToRange(
     Math.round((screenHeight - RESERVED_HEIGHT) * CIRCLE_HEIGHT_FRACTION),
     CIRCLE_SIZE_RANGE,
@@ -43,11 +39,7 @@ export function TuningOverview({
     <View className="px-4 pt-1">
       <View className="flex-row items-start">
         <View className="flex-1 pt-1.5">
-          <IconButton
-            icon="chevron-left"
-            label={t('common:actions.back')}
-            onPress={navigation.goBack}
-          />
+          <BackButton />
         </View>
         <AnimatedPitchCircle context={context} size={circleSize} />
         <View className="flex-1 items-end pt-1.5">
@@ -75,7 +67,6 @@ export function TuningOverview({
         weight="display"
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={LINING_FIGURES_STYLE}
         className="text-center"
       >
         {description.title}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,10 +6,11 @@ import { AppText } from '../../components/app-text';
 import { Button } from '../../components/button';
 import { Icon } from '../../components/icon';
 import { Sheet } from '../../components/sheet';
+import { useGoBack } from '../../hooks/use-go-back';
 
 export function EmptyExportSheet(): ReactElement {
   const { t } = useTranslation('export', { keyPrefix: 'empty' });
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const header = (
     <View className="items-center gap-3 pt-3">
       <View className="h-14 w-14 items-center justify-center rounded-full bg-controlBackground">
@@ -21,9 +21,7 @@ export function EmptyExportSheet(): ReactElement {
       </AppText>
     </View>
   );
-  const footer = (
-    <Button size="large" variant="primary" label={t('action')} onPress={navigation.goBack} />
-  );
+  const footer = <Button size="large" variant="primary" label={t('action')} onPress={goBack} />;
   return (
     <Sheet title={t('title')} header={header} footer={footer}>
       <AppText color="detailText" className="pb-2 text-center">

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { formatFrequencyHz } from '../../formatting/numbers';
 import { useAudition } from '../../hooks/use-audition';
 import { useDiscardGuard } from '../../hooks/use-discard-guard';
+import { useGoBack } from '../../hooks/use-go-back';
 import { usePlayback } from '../../hooks/use-playback';
 import { useSetting, useUpdateSettings } from '../../hooks/use-studio';
 import { isSoundingUnattended } from '../../stores/playback-store';
@@ -36,8 +37,9 @@ function parseRootHzOrError(text: string): number | RootEntryError {
 export function useRootEntry(): RootEntry {
   const { t } = useTranslation('keyboard');
   const navigation = useNavigation();
+  const goBack = useGoBack();
   const updateSettings = useUpdateSettings();
-  const playAudition = useAudition();
+  const auditionNote = useAudition();
   const rootHz = useSetting('rootHz');
   const isSounding = usePlayback(isSoundingUnattended);
   const [typedText, setTypedText] = useState<string | null>(null);
@@ -67,12 +69,12 @@ export function useRootEntry(): RootEntry {
     },
     submitText: () => {
       if (!isValid) setIsErrorVisible(true);
-      else if (navigation.isFocused()) navigation.goBack();
+      else goBack();
     },
     pickFrequency: (pickedHz) => {
       setTypedText(null);
       updateSettings({ rootHz: pickedHz });
-      if (!isSounding) playAudition(pickedHz);
+      if (!isSounding) auditionNote(pickedHz);
     },
   };
 }

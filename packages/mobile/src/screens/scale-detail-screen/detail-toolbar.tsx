@@ -1,10 +1,10 @@
 import type { PitchContext } from '@kleisma/core';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/app-text';
+import { BackButton } from '../../components/back-button';
 import { IconButton } from '../../components/icon-button';
 import { useScaleMenu } from './use-scale-menu';
 
@@ -15,19 +15,14 @@ interface DetailToolbarProps {
 }
 
 export function DetailToolbar({ context, isOpaque }: DetailToolbarProps): ReactElement {
-  const { t } = useTranslation(['library', 'common']);
-  const navigation = useNavigation();
+  const { t } = useTranslation('library');
   const showScaleMenu = useScaleMenu(context);
 
   return (
     <View
       className={`absolute inset-x-0 top-0 z-10 flex-row items-center justify-between gap-3 px-4 py-2.5 ${isOpaque ? 'bg-screenBackground' : 'bg-transparent'}`}
     >
-      <IconButton
-        icon="chevron-left"
-        label={t('common:actions.back')}
-        onPress={navigation.goBack}
-      />
+      <BackButton />
       {isOpaque && (
         <AppText aria-hidden weight="semibold" numberOfLines={1} className="shrink">
           {context.scale.name}

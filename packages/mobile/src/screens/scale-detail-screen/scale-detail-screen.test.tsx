@@ -84,6 +84,43 @@ test('Rename changes the heading', async () => {
   expect(screen.getByRole('heading', { name: 'Pure third' })).toBeOnTheScreen();
 });
 
+describe('closing Rename after typing a name', () => {
+  beforeEach(async () => {
+    await openScaleDetail();
+    await chooseScaleAction('Rename');
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Pure third');
+    await pressControl('button', 'Close');
+  });
+
+  test('asks first', () => {
+    expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
+  });
+
+  test.each(['Cancel', 'Close'])('returns to the typed name on "%s"', async (buttonName) => {
+    await pressControl('button', buttonName);
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Pure third');
+  });
+
+  test('keeps the stored name on "Discard"', async () => {
+    await pressControl('button', 'Discard');
+
+    expect(screen.getByRole('heading', { name: 'Third' })).toBeOnTheScreen();
+  });
+});
+
+test('a double press on Back leaves only this screen', async () => {
+  await openScaleDetail();
+  const backButton = screen.getByRole('button', { name: 'Back' });
+
+  await act(async () => {
+    fireEvent.press(backButton);
+    fireEvent.press(backButton);
+  });
+
+  expect(screen.getByRole('tab', { name: 'Library' })).toBeSelected();
+});
+
 test('Duplicate shows the copy in My Scales', async () => {
   await openScaleDetail();
 

@@ -9,7 +9,7 @@ import {
   TUNING_IDS,
   type TuningId,
 } from '@kleisma/core';
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,6 +19,7 @@ import { ListRow } from '../../components/list-row';
 import { Sheet } from '../../components/sheet';
 import { formatCents } from '../../formatting/numbers';
 import { formatTuningName } from '../../formatting/tuning-name';
+import { useGoBack } from '../../hooks/use-go-back';
 import { useStudio, useUpdateStudio } from '../../hooks/use-studio';
 
 /** `null` is Auto. */
@@ -26,7 +27,7 @@ const OVERRIDE_OPTIONS = [null, ...TUNING_IDS];
 
 export function TuningSheet({ route }: StaticScreenProps<{ scaleId: string }>): ReactElement {
   const { t } = useTranslation(['library', 'common']);
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const updateStudio = useUpdateStudio();
   const scale = useStudio((data) => findScale(data, route.params.scaleId) ?? getActiveScale(data));
   const selectedOverride = useStudio(({ settings }) =>
@@ -52,7 +53,7 @@ export function TuningSheet({ route }: StaticScreenProps<{ scaleId: string }>): 
 
   function selectOverride(override: TuningId | null): void {
     updateStudio((data) => setTuningOverride(data, override));
-    navigation.goBack();
+    goBack();
   }
 
   return (

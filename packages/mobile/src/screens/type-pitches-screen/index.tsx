@@ -9,11 +9,11 @@ import { FormScrollView } from '../../components/form-scroll-view';
 import { ManualTuningNotice } from '../../components/manual-tuning-notice';
 import { ScreenHeader } from '../../components/screen-header';
 import { useDiscardGuard } from '../../hooks/use-discard-guard';
+import { useGoBack } from '../../hooks/use-go-back';
 import { useShowMyScales } from '../../hooks/use-show-my-scales';
 import { useStudio } from '../../hooks/use-studio';
 import { useToast } from '../../hooks/use-toast';
 import { useUnsavedScaleContext } from '../../hooks/use-unsaved-scale-context';
-import { useLibraryNavigation } from '../../navigation/use-library-navigation';
 import { FormatLegend } from './format-legend';
 import { formatFormProblem } from './format-reading';
 import { PitchLineList } from './pitch-line-list';
@@ -28,7 +28,7 @@ type TypePitchesScreenProps = StaticScreenProps<{ scaleId: string } | undefined>
 
 export function TypePitchesScreen({ route: { params } }: TypePitchesScreenProps): ReactElement {
   const { t } = useTranslation(['typePitches', 'common']);
-  const navigation = useLibraryNavigation();
+  const goBack = useGoBack();
   const showMyScales = useShowMyScales();
   const showToast = useToast();
   const sourceScale = useStudio((data) => params && data.userScales.get(params.scaleId));
@@ -55,7 +55,7 @@ export function TypePitchesScreen({ route: { params } }: TypePitchesScreenProps)
     disableDiscardGuard();
     showToast(t('savedToast', { name: savedScale.name }), 'success');
     if (savedScale.id !== sourceScale?.id) showMyScales(savedScale.id);
-    else if (navigation.isFocused()) navigation.goBack();
+    else goBack();
   }
 
   return (
