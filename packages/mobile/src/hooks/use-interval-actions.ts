@@ -30,7 +30,7 @@ export function useIntervalActions(): IntervalActions {
   const { t } = useTranslation('galaxy');
   const { audioEngine } = useServices();
   const { studioStore } = useStores();
-  const playNote = useAudition();
+  const auditionNote = useAudition();
   const triggerHaptic = useHaptic();
   const showToast = useToast();
   const heldVoiceIds = useRef<string[]>([]);
@@ -41,7 +41,7 @@ export function useIntervalActions(): IntervalActions {
     }
 
     function playInterval(degree: Degree): void {
-      playNote(getIntervalFrequencyHz(degree.cents));
+      auditionNote(getIntervalFrequencyHz(degree.cents));
       triggerHaptic();
     }
 
@@ -73,7 +73,7 @@ export function useIntervalActions(): IntervalActions {
     }
 
     return { playInterval, toggleInterval, holdInterval, releaseInterval };
-  }, [audioEngine, playNote, showToast, studioStore, t, triggerHaptic]);
+  }, [audioEngine, auditionNote, showToast, studioStore, t, triggerHaptic]);
 
   useFocusEffect(useCallback(() => actions.releaseInterval, [actions]));
   return actions;

@@ -11,15 +11,13 @@ interface ScalePreviewControls {
 
 /** Plays `context.scale` up and down. The scale's id identifies the preview. */
 export function useScalePreview(context: PitchContext): ScalePreviewControls {
-  const { audioEngine } = useServices();
-  const { playbackStore } = useStores();
+  const { startPreview, stopPreview } = useStores().playbackStore.getState();
   const previewId = context.scale.id;
   const isPreviewing = usePlayback((state) => state.previewId === previewId);
 
   function togglePreview(): void {
-    if (isPreviewing) audioEngine.stopPreview();
-    else audioEngine.startPreview(createScalePreview(previewId, context));
-    playbackStore.setState({ previewId: isPreviewing ? null : previewId });
+    if (isPreviewing) stopPreview();
+    else startPreview(createScalePreview(previewId, context));
   }
 
   return { isPreviewing, togglePreview };

@@ -1,7 +1,7 @@
-import { createUserScale, type PitchContext, type ScalePitches } from '@kleisma/core';
+import { createUnsavedScale, type PitchContext, type ScalePitches } from '@kleisma/core';
 import { useEffect, useId, useMemo } from 'react';
 
-import { useServices, useStores } from './app-context';
+import { useStores } from './app-context';
 import { usePitchContext } from './use-pitch-context';
 
 /**
@@ -9,21 +9,16 @@ import { usePitchContext } from './use-pitch-context';
  * change or the component unmounts, because nothing on screen could stop it afterwards.
  */
 export function useUnsavedScaleContext(pitches: ScalePitches): PitchContext {
-  const { audioEngine } = useServices();
   const { playbackStore } = useStores();
   const scaleId = useId();
-  const scale = useMemo(() => {
-    const content = { ...pitches, name: '', tradition: null, isFixedTuning: true };
-    return createUserScale(content, scaleId, '');
-  }, [pitches, scaleId]);
+  const scale = useMemo(() => createUnsavedScale(pitches, scaleId), [pitches, scaleId]);
 
   useEffect(
     () => () => {
-      if (playbackStore.getState().previewId !== scale.id) return;
-      audioEngine.stopPreview();
-      playbackStore.setState({ previewId: null });
+      const { previewId, stopPreview } = playbackStore.getState();
+      if (previewId === scale.id) stopPreview();
     },
-    [audioEngine, playbackStore, scale],
+    [playbackStore, scale],
   );
 
   return usePitchContext(scale);

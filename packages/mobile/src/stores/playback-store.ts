@@ -1,4 +1,4 @@
-import type { AudioEngine } from '@kleisma/core';
+import type { AudioEngine, NotePreview } from '@kleisma/core';
 import { createStore, type StoreApi } from 'zustand';
 
 export interface PlaybackState {
@@ -13,6 +13,8 @@ export interface PlaybackState {
   /** The engine could not recover, and makes no sound until it is restarted. */
   hasEngineFailed: boolean;
   startSequence: () => void;
+  startPreview: (preview: NotePreview) => void;
+  stopPreview: () => void;
   stopAll: () => void;
   restartEngine: () => void;
 }
@@ -37,6 +39,14 @@ export function createPlaybackStore(audioEngine: AudioEngine): StoreApi<Playback
     stopCount: 0,
     hasEngineFailed: false,
     startSequence: () => set({ isSequencePlaying: true }),
+    startPreview: (preview) => {
+      audioEngine.startPreview(preview);
+      set({ previewId: preview.previewId });
+    },
+    stopPreview: () => {
+      audioEngine.stopPreview();
+      set({ previewId: null });
+    },
     stopAll: () => {
       set((state) => ({ ...SILENT_STATE, stopCount: state.stopCount + 1 }));
       audioEngine.stopAll();

@@ -43,7 +43,7 @@ function syncEngineState(
 }
 
 /** Holds the resource that `acquireResource` returns for as long as something sounds unattended. */
-function holdWhileSounding(
+function holdResourceWhileSounding(
   acquireResource: () => () => void,
   { playbackStore }: AppStores,
 ): () => void {
@@ -69,7 +69,7 @@ export function syncAudioEngine(services: AppServices, stores: AppStores): () =>
     // Without the app, nothing could stop the sound. This also releases what is held below.
     stores.playbackStore.getState().stopAll,
     syncEngineState(services.audioEngine, stores),
-    holdWhileSounding(services.acquireWakeLock, stores),
-    holdWhileSounding(services.acquireAudioFocus, stores),
+    holdResourceWhileSounding(services.acquireWakeLock, stores),
+    holdResourceWhileSounding(services.acquireAudioFocus, stores),
   ]);
 }

@@ -1,5 +1,7 @@
 import { getSeededRandom } from '@kleisma/core';
 
+import { getLowPassCoefficient } from '../low-pass-coefficient';
+
 export interface Room {
   /** The time in which low frequencies decay by 60 dB. */
   decaySeconds: number;
@@ -11,10 +13,6 @@ const FINAL_GAIN = 0.001;
 const INITIAL_CUTOFF_HZ = 9000;
 const FINAL_CUTOFF_HZ = 700;
 const UNIFORM_NOISE_POWER = 1 / 3;
-
-function getLowPassCoefficient(cutoffHz: number, sampleRateHz: number): number {
-  return 1 - Math.exp((-2 * Math.PI * cutoffHz) / sampleRateHz);
-}
 
 /**
  * Fills `samples` with decaying noise whose treble decays faster, as air absorbs it. The noise has

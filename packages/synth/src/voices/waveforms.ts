@@ -1,5 +1,6 @@
 import { getSeededRandom } from '@kleisma/core';
 
+import { getLowPassCoefficient } from '../low-pass-coefficient';
 import { SOUNDS, type SoundLayer } from './sounds';
 
 const HAMMER = { seed: 88, durationSeconds: 0.06, decaySeconds: 0.009, cutoffHz: 600, gain: 3.5 };
@@ -31,7 +32,7 @@ function createHammerBuffer(context: BaseAudioContext): AudioBuffer {
     sampleRate,
   );
   const samples = buffer.getChannelData(0);
-  const coefficient = 1 - Math.exp((-2 * Math.PI * HAMMER.cutoffHz) / sampleRate);
+  const coefficient = getLowPassCoefficient(HAMMER.cutoffHz, sampleRate);
   let firstStage = 0;
   let secondStage = 0;
   for (let index = 0; index < samples.length; index += 1) {

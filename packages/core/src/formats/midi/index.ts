@@ -1,3 +1,8 @@
 export * from './midi-export-error';
-export { MIDI_LAYOUTS, type MidiExportOptions, type MidiLayout } from './midi-layouts';
+export {
+  MIDI_LAYOUTS,
+  ROOT_MIDI_NOTE,
+  type MidiExportOptions,
+  type MidiLayout,
+} from './midi-layouts';
 export * from './write-midi-file';

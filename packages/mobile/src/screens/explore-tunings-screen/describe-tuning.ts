@@ -15,7 +15,8 @@ import {
   type ProductSet,
 } from '@kleisma/core';
 
-import { formatCents, formatPitch } from '../../formatting/numbers';
+import { formatCents } from '../../formatting/numbers';
+import { formatPeriod } from '../../formatting/scale-summary';
 import { i18n } from '../../locales/i18n';
 
 const DIATONIC_SIGNATURE = '5L 2s';
@@ -38,7 +39,7 @@ export interface TuningDescription {
   scaleName: string;
 }
 
-const t = i18n.getFixedT(null, ['explore', 'common', 'library']);
+const t = i18n.getFixedT(null, ['explore', 'common']);
 
 /** @example formatGeneratorCents(696.57843) // '696.578' */
 export function formatGeneratorCents(cents: number): string {
@@ -89,10 +90,7 @@ function describeHarmonicSegment(segment: HarmonicSegment): TuningDescription {
   const first = segment.firstHarmonic;
   const last = first + noteCount;
   const title = t(`harmonicSegment.titles.${segment.seriesId}`, { first, last });
-  const periodText =
-    last === 2 * first
-      ? t('library:detail.repeatsAtOctave')
-      : t('library:detail.repeatsAt', { period: formatPitch(createRatioDegree(last, first)) });
+  const periodText = formatPeriod(createRatioDegree(last, first));
   return { title, summary: formatSummary(noteCount, [periodText]), scaleName: title };
 }
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ActivateButton } from '../../components/activate-button';
 import { Button } from '../../components/button';
 import { PreviewButton } from '../../components/preview-button';
 import { useStores } from '../../hooks/app-context';
@@ -22,7 +23,7 @@ interface TuningActionsProps {
 }
 
 export function TuningActions({ context, scaleName, isCompact }: TuningActionsProps): ReactElement {
-  const { t } = useTranslation(['explore', 'common', 'library']);
+  const { t } = useTranslation(['explore', 'common']);
   const navigation = useLibraryNavigation();
   const { studioStore } = useStores();
   const addScale = useAddScale();
@@ -61,13 +62,7 @@ export function TuningActions({ context, scaleName, isCompact }: TuningActionsPr
         onPress={saveOrOpenScale}
         {...buttonProps}
       />
-      <Button
-        variant={isActive ? 'secondary' : 'primary'}
-        icon={isActive ? 'check-circle' : undefined}
-        label={t(isActive ? 'library:detail.active' : 'common:actions.activate')}
-        onPress={activateScale}
-        {...buttonProps}
-      />
+      <ActivateButton isActive={isActive} onPress={activateScale} {...buttonProps} />
     </View>
   );
 }

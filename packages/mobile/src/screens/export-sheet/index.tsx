@@ -1,4 +1,4 @@
-import { compileSequence, getActivePattern, getExportLength } from '@kleisma/core';
+import { compileSequence, getActivePattern, isSequenceSilent } from '@kleisma/core';
 import { useMemo, type ReactElement } from 'react';
 
 import { useActivePitchContext } from '../../hooks/use-pitch-context';
@@ -14,6 +14,6 @@ export function ExportSheet(): ReactElement {
     () => compileSequence(pattern, context, tempoBpm),
     [pattern, context, tempoBpm],
   );
-  const isSilent = getExportLength(sequence, 1).stepCount === 0;
-  return isSilent ? <EmptyExportSheet /> : <ExportForm pattern={pattern} sequence={sequence} />;
+  if (isSequenceSilent(sequence)) return <EmptyExportSheet />;
+  return <ExportForm pattern={pattern} sequence={sequence} />;
 }

@@ -1,4 +1,4 @@
-import { listIndices, OCTAVE_COUNT_RANGE, OCTAVE_SHIFT_RANGE } from '@kleisma/core';
+import { listIntegers, OCTAVE_COUNT_RANGE, OCTAVE_SHIFT_RANGE } from '@kleisma/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,6 @@ import { useSetting, useUpdateSettings } from '../../hooks/use-studio';
 const MIN_FULL_LABEL_WIDTH = 370;
 const PILL_CLASS =
   'min-h-[38px] shrink grow flex-row items-center justify-center gap-1 rounded-full bg-controlBackground px-1.5';
-const OCTAVE_COUNTS = listIndices(OCTAVE_COUNT_RANGE.max + 1).slice(OCTAVE_COUNT_RANGE.min);
 
 /** The root, the number of octaves and the octave shift. */
 export function RangeControls(): ReactElement {
@@ -37,7 +36,7 @@ export function RangeControls(): ReactElement {
   async function chooseOctaveCount(): Promise<void> {
     const chosenCount = await requestChoice({
       title: t('octaveCount.title'),
-      choices: OCTAVE_COUNTS.map((value) => ({
+      choices: listIntegers(OCTAVE_COUNT_RANGE).map((value) => ({
         value,
         label: t('octaveCount.value', { octaveCount: value }),
       })),

@@ -60,14 +60,14 @@ export function usePatternActions(): PatternActions {
     }
   }
 
-  function applyAndClose(operation: StudioOperation): void {
+  function applyOperationAndClose(operation: StudioOperation): void {
     // The sheet still receives taps while it fades out.
     if (navigation.isFocused() && applyOperation(operation)) navigation.goBack();
   }
 
-  function addAndOpen(pattern: Pattern, tempo: number): void {
-    applyAndClose((data) =>
-      updateSettings(openPattern(addPattern(data, pattern), pattern), { tempo }),
+  function addAndOpenPattern(pattern: Pattern, tempoBpm: number): void {
+    applyOperationAndClose((data) =>
+      updateSettings(openPattern(addPattern(data, pattern), pattern), { tempo: tempoBpm }),
     );
   }
 
@@ -117,11 +117,15 @@ export function usePatternActions(): PatternActions {
   }
 
   return {
-    openStoredPattern: (pattern) => applyAndClose((data) => openPattern(data, pattern)),
-    openNewPattern: () => addAndOpen(createEmptyPattern(), studioStore.getState().settings.tempo),
+    openStoredPattern: (pattern) => applyOperationAndClose((data) => openPattern(data, pattern)),
+    openNewPattern: () =>
+      addAndOpenPattern(createEmptyPattern(), studioStore.getState().settings.tempo),
     openExample: (exampleId) => {
       const fields = createRecordFields(t(`examples.${exampleId}`));
-      addAndOpen(createExamplePattern(exampleId, fields), EXAMPLE_SCORES[exampleId].tempoBpm);
+      addAndOpenPattern(
+        createExamplePattern(exampleId, fields),
+        EXAMPLE_SCORES[exampleId].tempoBpm,
+      );
     },
     showPatternMenu,
   };

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/app-text';
+import { PitchDot } from '../../components/pitch-dot';
 import { Touchable } from '../../components/touchable';
 import {
   formatCents,
@@ -94,10 +95,7 @@ export const DegreeRow = memo(function DegreeRow({
     >
       <View className={COLUMN_CLASSES.degree}>
         <View className="flex-row items-center gap-2">
-          <View
-            className="h-2.5 w-2.5 rounded-full"
-            style={{ backgroundColor: getPitchColor(soundingCents) }}
-          />
+          <PitchDot cents={soundingCents} size={10} />
           <AppText size={isPeriod ? 'detail' : 'body'} weight="semibold">
             {isPeriod ? t('table.period') : rowIndex}
           </AppText>

@@ -1,14 +1,12 @@
-import { getPeriodDegree, isSamePitch, OCTAVE_CENTS, type PitchContext } from '@kleisma/core';
+import { getPeriodDegree, type PitchContext } from '@kleisma/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ActivateButton } from '../../components/activate-button';
 import { AppText } from '../../components/app-text';
-import { Button } from '../../components/button';
 import { PitchCircle } from '../../components/pitch-circle';
 import { PreviewButton } from '../../components/preview-button';
-import { formatPitch } from '../../formatting/numbers';
-import { formatScaleSummary } from '../../formatting/scale-summary';
+import { formatPeriod, formatScaleSummary } from '../../formatting/scale-summary';
 import { usePreviewDegreeIndex } from '../../hooks/use-scale-preview';
 import { useSetting, useUpdateSettings } from '../../hooks/use-studio';
 
@@ -16,15 +14,12 @@ import { useSetting, useUpdateSettings } from '../../hooks/use-studio';
 const MAX_TITLE_LENGTH = 30;
 
 export function ScaleOverview({ context }: { context: PitchContext }): ReactElement {
-  const { t } = useTranslation(['library', 'common']);
   const { scale } = context;
   const litDegreeIndex = usePreviewDegreeIndex(context);
   const isActive = useSetting('activeScaleId') === scale.id;
   const updateSettings = useUpdateSettings();
 
-  const periodText = isSamePitch(scale.periodCents, OCTAVE_CENTS)
-    ? t('detail.repeatsAtOctave')
-    : t('detail.repeatsAt', { period: formatPitch(getPeriodDegree(scale)) });
+  const periodText = formatPeriod(getPeriodDegree(scale));
 
   return (
     <View className="items-center gap-1">
@@ -42,11 +37,9 @@ export function ScaleOverview({ context }: { context: PitchContext }): ReactElem
       </AppText>
       <View className="mt-2 flex-row gap-2 self-stretch">
         <PreviewButton context={context} size="large" className="flex-1" />
-        <Button
+        <ActivateButton
+          isActive={isActive}
           size="large"
-          variant={isActive ? 'secondary' : 'primary'}
-          icon={isActive ? 'check-circle' : undefined}
-          label={t(isActive ? 'detail.active' : 'common:actions.activate')}
           className="flex-1"
           onPress={() => updateSettings({ activeScaleId: scale.id })}
         />

@@ -29,7 +29,7 @@ export function useScaleActions(scale: Scale): ScaleActions {
       initialName: scale.name,
       usedNameKeys: collectNameKeys(studioStore.getState().userScales.values(), scale.id),
     });
-    if (name === null) return;
+    if (name === null || name === scale.name) return;
     studioStore.setState((data) => renameUserScale(data, scale, name, new Date().toISOString()));
   }
 

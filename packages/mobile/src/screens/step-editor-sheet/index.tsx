@@ -1,4 +1,4 @@
-import { listIndices, STEP_OCTAVE_RANGE, VELOCITY_RANGE } from '@kleisma/core';
+import { listIntegers, STEP_OCTAVE_RANGE, VELOCITY_RANGE } from '@kleisma/core';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,9 +14,10 @@ import { StepEditorHeader } from './step-editor-header';
 import { StepStatus } from './step-status';
 import { useStepEditor } from './use-step-editor';
 
-const OCTAVE_OPTIONS = listIndices(STEP_OCTAVE_RANGE.max - STEP_OCTAVE_RANGE.min + 1)
-  .map((index) => STEP_OCTAVE_RANGE.min + index)
-  .map((octave) => ({ value: octave, label: formatSignedNumber(octave) }));
+const OCTAVE_OPTIONS = listIntegers(STEP_OCTAVE_RANGE).map((octave) => ({
+  value: octave,
+  label: formatSignedNumber(octave),
+}));
 
 export function StepEditorSheet({ route }: StaticScreenProps<{ stepIndex: number }>): ReactElement {
   const { t } = useTranslation('sequencer');

@@ -34,9 +34,9 @@ export function PitchLineList({
 }: PitchLineListProps): ReactElement {
   const { t } = useTranslation('typePitches');
   const editor = useLineEditor(form, onChange);
-  const auditionFrequency = useAudition();
+  const auditionNote = useAudition();
   const playCents = useStableCallback((cents: number) => {
-    auditionFrequency(transposeFrequencyHz(context.rootHz, snapCents(cents, context.tuningId)));
+    auditionNote(transposeFrequencyHz(context.rootHz, snapCents(cents, context.tuningId)));
   });
 
   return (

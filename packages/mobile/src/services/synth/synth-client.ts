@@ -20,25 +20,26 @@ export function createSynthClient(): SynthClient {
     onPageLoss: renderClient.rejectPendingRenders,
   });
 
-  function sendIfReady(command: PlaybackCommand): void {
+  /** Drops `command` while the page is not ready. */
+  function sendCommand(command: PlaybackCommand): void {
     if (connection.isReady()) connection.sendCommand(command);
   }
 
   const audioEngine: AudioEngine = {
     noteOn: (freqHz, velocity, voiceId) =>
-      sendIfReady({ type: 'noteOn', freqHz, velocity, voiceId }),
-    noteOff: (voiceId) => sendIfReady({ type: 'noteOff', voiceId }),
-    glideTo: (voiceId, freqHz, ms) => sendIfReady({ type: 'glideTo', voiceId, freqHz, ms }),
-    setFx: (fx) => sendIfReady({ type: 'setFx', fx }),
-    setSound: (sound) => sendIfReady({ type: 'setSound', sound }),
-    stopAll: () => sendIfReady({ type: 'stopAll' }),
-    setMasterVolume: (volume) => sendIfReady({ type: 'setMasterVolume', volume }),
-    setDrone: (freqHz) => sendIfReady({ type: 'setDrone', freqHz }),
-    startPreview: (preview) => sendIfReady({ type: 'startPreview', preview }),
-    stopPreview: () => sendIfReady({ type: 'stopPreview' }),
-    startSequence: (sequence) => sendIfReady({ type: 'startSequence', sequence }),
-    updateSequence: (sequence) => sendIfReady({ type: 'updateSequence', sequence }),
-    stopSequence: () => sendIfReady({ type: 'stopSequence' }),
+      sendCommand({ type: 'noteOn', freqHz, velocity, voiceId }),
+    noteOff: (voiceId) => sendCommand({ type: 'noteOff', voiceId }),
+    glideTo: (voiceId, freqHz, ms) => sendCommand({ type: 'glideTo', voiceId, freqHz, ms }),
+    setFx: (fx) => sendCommand({ type: 'setFx', fx }),
+    setSound: (sound) => sendCommand({ type: 'setSound', sound }),
+    stopAll: () => sendCommand({ type: 'stopAll' }),
+    setMasterVolume: (volume) => sendCommand({ type: 'setMasterVolume', volume }),
+    setDrone: (freqHz) => sendCommand({ type: 'setDrone', freqHz }),
+    startPreview: (preview) => sendCommand({ type: 'startPreview', preview }),
+    stopPreview: () => sendCommand({ type: 'stopPreview' }),
+    startSequence: (sequence) => sendCommand({ type: 'startSequence', sequence }),
+    updateSequence: (sequence) => sendCommand({ type: 'updateSequence', sequence }),
+    stopSequence: () => sendCommand({ type: 'stopSequence' }),
     renderSequence: async (request, options) => {
       if (!connection.isReady()) throw new Error('renderSequence requires a ready synth page');
       return renderClient.renderSequence(request, options);

@@ -1,4 +1,4 @@
-import { listIndices, SEMITONE_CENTS } from '@kleisma/core';
+import { listIndices, ROOT_MIDI_NOTE, SEMITONE_CENTS } from '@kleisma/core';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Rect } from 'react-native-svg';
@@ -18,7 +18,6 @@ const BENT_NOTES = [
 const LANE_COUNT = 5;
 const LANE_HEIGHT = 21;
 const NOTE_SIZE = { width: 62, height: 15 };
-const FIRST_NOTE_NUMBER = 60;
 
 function getLaneY(semitoneIndex: number): number {
   return 8 + LANE_HEIGHT * (LANE_COUNT - 1 - semitoneIndex);
@@ -93,7 +92,7 @@ export function ScaleStepsDrawing(): ReactElement {
               text={degreeIndex}
               isLit={degreeIndex === 0}
             />
-            <Label x={x} y={56} text={FIRST_NOTE_NUMBER + keyIndex} />
+            <Label x={x} y={56} text={ROOT_MIDI_NOTE + keyIndex} />
           </Fragment>
         );
       })}
