@@ -45,3 +45,13 @@ test('a cancelled picker gives no files', async () => {
 
   expect(await pickFiles({ allowsMultiple: false })).toEqual([]);
 });
+
+test('only iOS delays the picker, for a dialog that is still presented', async () => {
+  jest.mocked(getDocumentAsync).mockClear();
+
+  const pendingPick = pickStoredFile({});
+  await new Promise((resolve) => setTimeout(resolve));
+
+  expect(getDocumentAsync).toHaveBeenCalledTimes({ ios: 0, android: 1 }[Platform.OS]);
+  await pendingPick;
+});

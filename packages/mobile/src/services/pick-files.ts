@@ -3,8 +3,10 @@ import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import type { PickedFile } from './app-services';
+import { waitForDialogDismissal } from './wait-for-dialog-dismissal';
 
 export async function pickFiles(options: { allowsMultiple: boolean }): Promise<PickedFile[]> {
+  await waitForDialogDismissal();
   const result = await getDocumentAsync({
     // The picker filters by MIME type only, and tuning files have none.
     type: '*/*',

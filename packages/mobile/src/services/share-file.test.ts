@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { shareFile } from './share-file';
 
@@ -44,4 +45,12 @@ test('a failed share rejects', async () => {
   jest.mocked(shareAsync).mockRejectedValue(new Error('Sharing in progress'));
 
   await expect(shareFile(MIDI_FILE)).rejects.toThrow('Sharing in progress');
+});
+
+test('only iOS delays the share sheet, for a dialog that is still presented', async () => {
+  const pendingShare = shareFile(MIDI_FILE);
+  await new Promise((resolve) => setTimeout(resolve));
+
+  expect(shareAsync).toHaveBeenCalledTimes({ ios: 0, android: 1 }[Platform.OS]);
+  await pendingShare;
 });
