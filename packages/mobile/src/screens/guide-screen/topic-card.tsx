@@ -66,18 +66,17 @@ export function TopicCard({ topic }: { topic: GuideTopic }): ReactElement {
         aria-label={picture}
         className="items-center border-b border-divider bg-barBackground p-2"
       >
-        <View
-          className="w-full max-w-[420px]"
-          style={{ aspectRatio: DRAWING_WIDTH / DRAWING_HEIGHT }}
-        >
-          <Svg
-            aria-hidden
-            width="100%"
-            height="100%"
-            viewBox={`0 0 ${DRAWING_WIDTH} ${DRAWING_HEIGHT}`}
-          >
-            <Drawing />
-          </Svg>
+        <View className="w-full max-w-[420px]">
+          <View style={{ aspectRatio: DRAWING_WIDTH / DRAWING_HEIGHT }}>
+            <Svg
+              aria-hidden
+              width="100%"
+              height="100%"
+              viewBox={`0 0 ${DRAWING_WIDTH} ${DRAWING_HEIGHT}`}
+            >
+              <Drawing />
+            </Svg>
+          </View>
         </View>
       </View>
       <View className="gap-3 p-4">

@@ -9,7 +9,7 @@ import { RangeControls } from './range-controls';
 import { SoundPicker } from './sound-picker';
 
 /** One control row fills a phone's width; a tablet fits two side by side. */
-const CONTROL_ROW_CLASS = 'shrink grow basis-[340px] justify-center';
+const CONTROL_ROW_CLASS = 'w-[340px] shrink grow justify-center';
 
 export function KeyboardScreen(): ReactElement {
   const [isHoldOn, setIsHoldOn] = useState(false);

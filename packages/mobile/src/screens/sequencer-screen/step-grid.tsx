@@ -16,7 +16,7 @@ export function StepGrid({ playhead }: { playhead: SharedValue<number> }): React
   return (
     <View className="-m-0.5 grow-[8]">
       {listIndices(ROW_COUNT).map((rowIndex) => (
-        <View key={rowIndex} className="grow basis-[57px] flex-row">
+        <View key={rowIndex} className="h-[57px] grow flex-row">
           {listIndices(COLUMN_COUNT).map((columnIndex) => (
             <StepCell
               key={columnIndex}

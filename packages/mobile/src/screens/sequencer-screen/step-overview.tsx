@@ -19,7 +19,7 @@ export function StepOverview({ playhead }: { playhead: SharedValue<number> }): R
   const hasNotes = columns.some((notes) => notes.length > 0);
 
   return (
-    <Card className="min-h-[44px] grow basis-[44px] overflow-hidden pl-2">
+    <Card className="h-11 grow overflow-hidden pl-2">
       <View onLayout={handleLayout} className="flex-1 justify-center">
         {hasNotes && size && <LoopPlot columns={columns} size={size} playhead={playhead} />}
         {!hasNotes && (
