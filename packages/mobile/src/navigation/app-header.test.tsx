@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { pressControl, renderApp } from '../../test-support/render-app';
 import { createTestServices } from '../../test-support/test-services';
@@ -13,6 +14,15 @@ test('the header omits a snap error below 0.05 cent', async () => {
   await renderApp(createTestServices({ settings: { activeScaleId: '31-tet-chromatic' } }));
 
   expect(screen.getByText('31-TET · Auto')).toBeOnTheScreen();
+});
+
+test('opening the tuning sheet dismisses the system keyboard', async () => {
+  await renderApp();
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await pressControl('button', /31-TET · Auto/);
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 test('the stop button silences the engine', async () => {

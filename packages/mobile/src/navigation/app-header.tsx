@@ -2,7 +2,7 @@ import { getMaxSnapErrorCents, MIN_REPORTED_ERROR_CENTS } from '@kleisma/core';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../components/app-text';
@@ -30,6 +30,12 @@ export const AppHeader = memo(function AppHeader(): ReactElement {
     cents: formatCents(errorCents),
   });
 
+  function openTuningSheet(): void {
+    // A sheet avoids only a keyboard that opens after it.
+    Keyboard.dismiss();
+    navigation.navigate('Tuning', { scaleId: scale.id });
+  }
+
   return (
     <View
       role="banner"
@@ -38,7 +44,7 @@ export const AppHeader = memo(function AppHeader(): ReactElement {
     >
       <Touchable
         aria-label={t('header.changeTuning', { scaleName: scale.name, summary })}
-        onPress={() => navigation.navigate('Tuning', { scaleId: scale.id })}
+        onPress={openTuningSheet}
         className="min-h-[44px] flex-1 flex-row items-center gap-3.5"
       >
         <PitchCircle pitches={scale} size={40} />
