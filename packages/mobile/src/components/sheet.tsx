@@ -77,6 +77,8 @@ export function Sheet({
         role="button"
         aria-label={t('actions.close')}
         onPress={closeSheet}
+        // By default VoiceOver taps the backdrop's centre, which a tall sheet covers.
+        onAccessibilityTap={closeSheet}
         className="absolute inset-0 bg-backdrop"
       />
       <KeyboardAvoidingView
@@ -88,6 +90,7 @@ export function Sheet({
           <View
             role="dialog"
             aria-label={title}
+            collapsable={false}
             onAccessibilityEscape={closeSheet}
             className="shrink grow rounded-t-sheet border border-b-0 border-divider bg-panelBackground"
             style={{ paddingBottom: insets.bottom + 8 }}

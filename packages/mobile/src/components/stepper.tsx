@@ -28,6 +28,8 @@ export function Stepper({
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
   const helpProps = useHelpProps(helpText);
+  // A screen reader speaks a change in the value of the button that has its focus.
+  const buttonProps = { ...helpProps, accessibilityValue: { text: valueText } };
   return (
     <View
       role="group"
@@ -39,9 +41,9 @@ export function Stepper({
         label={t('actions.decrease', { label })}
         disabled={value <= range.min}
         onPress={() => onChange(value - 1)}
-        {...helpProps}
+        {...buttonProps}
       />
-      <AppText aria-live="polite" isTabular weight="medium" className="min-w-[20px] text-center">
+      <AppText isTabular weight="medium" className="min-w-[20px] text-center">
         {valueText}
       </AppText>
       <IconButton
@@ -49,7 +51,7 @@ export function Stepper({
         label={t('actions.increase', { label })}
         disabled={value >= range.max}
         onPress={() => onChange(value + 1)}
-        {...helpProps}
+        {...buttonProps}
       />
     </View>
   );
