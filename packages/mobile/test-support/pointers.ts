@@ -12,7 +12,7 @@ const pointerIdsByGesture = new WeakMap();
 
 /**
  * Sends one touch event to the `usePointerTracking` gesture named `testId`. Gesture Handler's own
- * `fireGestureHandler` emits no touch events.
+ * `fireGestureHandler` emits no touch events. Returns the state manager that the gesture received.
  */
 export async function sendPointerEvent(testId, eventType, { id = 0, x = 0, y = 0 } = {}) {
   const gesture = getByGestureTestId(testId);
@@ -23,10 +23,12 @@ export async function sendPointerEvent(testId, eventType, { id = 0, x = 0, y = 0
   if (eventType === 'cancel') pointerIds.clear();
 
   const event = { changedTouches: [{ id, x, y }], numberOfTouches: pointerIds.size };
-  const stateManager = { activate: () => {}, end: () => gesture.handlers.onFinalize() };
+  const finalizeGesture = () => gesture.handlers.onFinalize();
+  const stateManager = { activate: () => {}, end: finalizeGesture, fail: jest.fn(finalizeGesture) };
   await act(async () => {
     gesture.handlers[CALLBACK_NAMES[eventType]](event, stateManager);
     // `scheduleOnRN` queues a microtask, which fake timers hold back.
     jest.runAllTicks();
   });
+  return stateManager;
 }

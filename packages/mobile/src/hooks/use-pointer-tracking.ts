@@ -1,9 +1,16 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
+import { Platform } from 'react-native';
 import { Gesture, type ManualGesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useStableCallback } from './use-stable-callback';
+
+/**
+ * iOS leaves a manual gesture active when it cancels the touches, as at a sixth finger, and an
+ * active gesture can block every other control. Android ends the gesture itself.
+ */
+const MUST_FAIL_AFTER_CANCEL = Platform.OS === 'ios';
 
 /** `x` and `y` are relative to the gesture's view. An `id` is reused after its pointer lifts. */
 export interface Pointer {
@@ -58,9 +65,10 @@ export function usePointerTracking(
           scheduleOnRN(reportPointers, 'onPointerUp', event.changedTouches);
           if (event.numberOfTouches === 0) stateManager.end();
         })
-        .onTouchesCancelled(() => {
+        .onTouchesCancelled((_event, stateManager) => {
           'worklet';
           scheduleOnRN(reportEnd);
+          if (MUST_FAIL_AFTER_CANCEL) stateManager.fail();
         })
         .onFinalize(() => {
           'worklet';
