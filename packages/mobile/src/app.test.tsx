@@ -6,6 +6,7 @@ import { AppState } from 'react-native';
 
 import { mountApp, pressControl, renderApp } from '../test-support/render-app';
 import { openSettings, renderSettings } from '../test-support/settings';
+import { getSlider } from '../test-support/sliders';
 import { createTestServices } from '../test-support/test-services';
 import * as sheetModule from './components/unreadable-records-sheet';
 import { MAX_SAVE_DELAY_MS, SAVE_DEBOUNCE_MS } from './stores/sync-storage';
@@ -20,7 +21,7 @@ const UNSAVED_MESSAGE = 'Your latest changes aren’t saved yet.';
 const UNREADABLE_MESSAGE = '1 saved item couldn’t be opened';
 
 function setVolumePercent(percent) {
-  fireEvent(screen.getByLabelText('Master volume'), 'valueChange', percent);
+  fireEvent(getSlider('Master volume'), 'valueChange', percent);
 }
 
 function advanceTime(durationMs) {

@@ -10,6 +10,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
 import { pressControl, renderApp } from '../../../test-support/render-app';
+import { getSlider } from '../../../test-support/sliders';
 import { createTestServices } from '../../../test-support/test-services';
 
 async function openFamily(familyName, storedData?) {
@@ -20,17 +21,13 @@ async function openFamily(familyName, storedData?) {
   return services;
 }
 
-function getSlider(label) {
-  return screen.getAllByLabelText(label).find((element) => 'maximumValue' in element.props);
-}
-
 function getSliderRange(label) {
   const { minimumValue, maximumValue } = getSlider(label).props;
   return { min: minimumValue, max: maximumValue };
 }
 
 function moveSlider(label, value) {
-  fireEvent(getSlider(label), 'change', { nativeEvent: { value } });
+  fireEvent(getSlider(label), 'valueChange', value);
 }
 
 function expectTitle(title) {

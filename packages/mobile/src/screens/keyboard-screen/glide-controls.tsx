@@ -22,7 +22,7 @@ export function GlideControls(): ReactElement {
       step={GLIDE_STEP_MS}
       unit={t('glide.unit')}
       disabled={!isGlideOn}
-      onChange={(value) => updateSettings({ glideMs: Math.round(value) })}
+      onChange={(value) => updateSettings({ glideMs: value })}
       leading={
         <>
           <ControlLabel label={t('glide.label')} helpText={t('glide.help')} />

@@ -1,5 +1,6 @@
 import { buildScale } from '@kleisma/core/test-support/builders';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import {
   latchKey,
@@ -9,6 +10,7 @@ import {
 } from '../../../test-support/keyboard';
 import { sendPointerEvent } from '../../../test-support/pointers';
 import { emitLayoutEvents, pressControl } from '../../../test-support/render-app';
+import { getSlider } from '../../../test-support/sliders';
 
 const FIFTH_LABEL = 'Degree 2, 702.0 cents, octave 0';
 const LARGEST_KEYBOARD = { activeScaleId: '72-tet-chromatic', octaveCount: 4 };
@@ -56,7 +58,7 @@ describe('playing', () => {
   test('glide moves to a second key and back in the chosen time', async () => {
     const { audioEngine } = await renderKeyboard();
     await pressControl('switch', 'Glide');
-    fireEvent(screen.getByLabelText('Glide time'), 'valueChange', 400);
+    fireEvent(getSlider('Glide time'), 'valueChange', 400);
 
     await sendKeyEvent('down', 0);
     await sendKeyEvent('down', 2, 1);
@@ -80,6 +82,15 @@ describe('playing', () => {
     ]);
     expect(listHeldFrequenciesHz(audioEngine)).toEqual([]);
   });
+});
+
+test('cancelled touches fail the gesture only on iOS, which would leave it active', async () => {
+  await renderKeyboard();
+  await sendPointerEvent('keys', 'down');
+
+  const stateManager = await sendPointerEvent('keys', 'cancel');
+
+  expect(stateManager.fail).toHaveBeenCalledTimes({ ios: 1, android: 0 }[Platform.OS]);
 });
 
 describe('a pressed key', () => {

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { listPlayedFrequenciesHz, renderPatternTab } from '../../../test-support/pattern-tabs';
 import { pressControl } from '../../../test-support/render-app';
+import { getSlider } from '../../../test-support/sliders';
 
 /** Degree 2 is 5/4 and degree 4 is 3/2. */
 const SETTINGS = { activeScaleId: 'just-major', rootHz: 400 };
@@ -13,7 +14,7 @@ async function renderStepEditor(stepNumber, patternFields?, settings = SETTINGS)
 }
 
 async function dragVelocity(velocities) {
-  const slider = screen.getByLabelText('Velocity');
+  const slider = getSlider('Velocity');
   for (const velocity of velocities)
     await act(async () => fireEvent(slider, 'valueChange', velocity));
   await act(async () => fireEvent(slider, 'slidingComplete', velocities.at(-1)));
