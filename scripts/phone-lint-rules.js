@@ -1,5 +1,11 @@
 /** ESLint rules for code that works in the preview and in Jest but fails on a phone. */
 
+/** Returns the selector of the strings in a `className` that match `pattern`. */
+function createClassSelector(pattern) {
+  const text = `:matches(Literal[value=${pattern}], TemplateElement[value.raw=${pattern}])`;
+  return `JSXAttribute[name.name=/lassName$/] ${text}`;
+}
+
 const RESTRICTED_SYNTAX = [
   {
     selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
@@ -18,6 +24,27 @@ const RESTRICTED_SYNTAX = [
     selector:
       "Property[key.name=/^font(Weight|Style)$/], JSXAttribute[name.name=/^font(Weight|Style)$/], JSXAttribute[name.name='className'] Literal[value=/italic/]",
     message: 'Android replaces a loaded font that is given a weight or style. Use its family.',
+  },
+  {
+    selector:
+      'JSXOpeningElement[name.name=/^(Canvas|Slider|WebView)$/] > JSXAttribute[name.name=/^aria-/], JSXOpeningElement[name.name=/^(App)?Text(Input)?$/] > JSXAttribute[name.name=/^aria-(live|value)/]',
+    message: 'This component ignores this aria prop on the phone. Set it on an enclosing View.',
+  },
+  {
+    selector: createClassSelector(/(^| )(fixed|sticky|grid|blur|\w+-nums)( |$)/),
+    message: 'NativeWind compiles this class to no style on the phone.',
+  },
+  {
+    selector: createClassSelector(/\b(transition|animate-|ring|scale-|rotate-|translate-)/),
+    message: 'NativeWind remounts a view that gains an animation or a CSS variable. Use style.',
+  },
+  {
+    selector: createClassSelector(/basis-.\d+px/),
+    message: "Yoga ignores flex-basis along a ScrollView's axis. Use a width or a height.",
+  },
+  {
+    selector: "JSXOpeningElement:has(Literal[value=/max-w-/]) Property[key.name='aspectRatio']",
+    message: 'Yoga applies aspectRatio before max-width. Set the ratio on a child View.',
   },
   {
     selector: 'MemberExpression[property.name=/^(toSorted|groupBy|fromAsync|throwIfAborted)$/]',
