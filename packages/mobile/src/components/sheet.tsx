@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -11,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useGoBack } from '../hooks/use-go-back';
 import { TRANSITION_MS } from '../theme/tokens';
 import { AppText } from './app-text';
 
@@ -50,17 +50,13 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const closeSheet = onClose ?? goBack;
   const insets = useSafeAreaInsets();
   const offsetY = useSharedValue(ENTRY_OFFSET);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 
   useEffect(() => offsetY.set(withTiming(0, SLIDE_TIMING)), [offsetY]);
-
-  function closeSheet(): void {
-    if (onClose) onClose();
-    else if (navigation.isFocused()) navigation.goBack();
-  }
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
