@@ -14,6 +14,9 @@ const CIRCLE_HEIGHT_FRACTION = 0.4;
 const RESERVED_HEIGHT = 240;
 const CIRCLE_SIZE_RANGE = { min: 104, max: 300 };
 
+/** iOS shrinks a fitted text to 4 pt if its frame is rounded to just under a fixed line height. */
+const FITTED_TITLE_STYLE = { lineHeight: undefined };
+
 interface TuningOverviewProps {
   context: PitchContext;
   description: TuningDescription;
@@ -67,6 +70,7 @@ export function TuningOverview({
         weight="display"
         numberOfLines={1}
         adjustsFontSizeToFit
+        style={FITTED_TITLE_STYLE}
         className="text-center"
       >
         {description.title}
