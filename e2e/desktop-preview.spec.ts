@@ -1,5 +1,5 @@
 import { getButton, getControl, getHeader, openApp } from './support/app';
-import { installAudioProbe } from './support/audio-probe';
+import { openAppWithProbe } from './support/audio-probe';
 import { getDotPoint } from './support/galaxy';
 import { getFxPad, getKey } from './support/keyboard';
 import { getGridCell } from './support/patterns';
@@ -28,9 +28,8 @@ test('a click adds a Galaxy dot', async ({ page }) => {
 });
 
 test('a held mouse button plays a key', async ({ page }) => {
-  const probe = await installAudioProbe(page);
-  await openTabWithMouse(page, 'Keyboard');
-  await probe.waitUntilReady();
+  const probe = await openAppWithProbe(page);
+  await getControl(page, 'tab', 'Keyboard').click();
 
   await getKey(page, 0).hover();
   await page.mouse.down();

@@ -2,7 +2,7 @@ import { convertRatioToCents } from '@kleisma/core';
 import type { Page } from '@playwright/test';
 
 import { getButton, getControl, getHeader, openApp, openTab, restartApp } from './support/app';
-import { DRY_SINE_SETTINGS, installAudioProbe } from './support/audio-probe';
+import { DRY_SINE_SETTINGS, openAppWithProbe } from './support/audio-probe';
 import { openExploreTunings } from './support/generators';
 import { getKey } from './support/keyboard';
 import { openMyScales } from './support/library';
@@ -12,9 +12,9 @@ import { createTouchscreen, getElementPoint } from './support/touch';
 const ROOT_HZ = 440;
 
 async function exploreWithProbe(page: Page) {
-  const probe = await installAudioProbe(page);
-  await openApp(page, { settings: { ...DRY_SINE_SETTINGS, rootHz: ROOT_HZ } });
-  await probe.waitUntilReady();
+  const probe = await openAppWithProbe(page, {
+    settings: { ...DRY_SINE_SETTINGS, rootHz: ROOT_HZ },
+  });
   await openExploreTunings(page);
   return probe;
 }

@@ -6,7 +6,7 @@ import { measureLevelDb } from '@kleisma/synth/test-support/levels';
 import type { Page } from '@playwright/test';
 
 import { getButton, getControl, openApp } from './support/app';
-import { DRY_SINE_SETTINGS, installAudioProbe } from './support/audio-probe';
+import { DRY_SINE_SETTINGS, openAppWithProbe } from './support/audio-probe';
 import {
   downloadExport,
   increaseRepeats,
@@ -33,9 +33,7 @@ const MELODY_DATA = {
 };
 
 async function openWavForm(page: Page, storedData) {
-  const probe = await installAudioProbe(page);
-  await openApp(page, storedData);
-  await probe.waitUntilReady();
+  await openAppWithProbe(page, storedData);
   await openExportSheet(page);
   await selectExportOption(page, 'WAV');
 }

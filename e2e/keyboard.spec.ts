@@ -152,15 +152,6 @@ test('the rail reaches the last of 72 degrees on a 320 pt phone', async ({ page 
   expect((await probe.measureSound()).frequencyHz).toBeCloseTo(435.78, 0);
 });
 
-test('a mouse plays a key', async ({ page }) => {
-  const { probe } = await setUpKeyboard(page);
-
-  await getKey(page, 7).hover();
-  await page.mouse.down();
-
-  expect((await probe.measureSound()).frequencyHz).toBeCloseTo(659.26, 0);
-});
-
 test('two FX pads follow two fingers at once', async ({ page }) => {
   const { touchscreen } = await setUpKeyboard(page);
   await openFxDrawer(page);

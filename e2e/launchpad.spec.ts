@@ -1,21 +1,19 @@
 import { buildPattern } from '@kleisma/core/test-support/builders';
 import type { Page } from '@playwright/test';
 
-import { getButton, getControl, openApp, openTab } from './support/app';
-import { DRY_SINE_SETTINGS, installAudioProbe } from './support/audio-probe';
+import { getButton, getControl, openTab } from './support/app';
+import { DRY_SINE_SETTINGS, openAppWithProbe } from './support/audio-probe';
 import { activateBuiltInScale } from './support/library';
 import { getGridCell, getRowHeader } from './support/patterns';
 import { expect, test } from './support/test';
 import { createTouchscreen, getElementPoint } from './support/touch';
 
 async function openLaunchpad(page: Page, patternFields = {}, activeScaleId = 'just-major') {
-  const probe = await installAudioProbe(page);
-  await openApp(page, {
+  const probe = await openAppWithProbe(page, {
     patterns: [buildPattern(patternFields)],
     settings: { ...DRY_SINE_SETTINGS, activeScaleId, rootHz: 400 },
   });
   await openTab(page, 'Launchpad');
-  await probe.waitUntilReady();
   return probe;
 }
 

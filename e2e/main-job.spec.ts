@@ -1,5 +1,5 @@
-import { getButton, getHeader, openApp, openTab, restartApp } from './support/app';
-import { installAudioProbe } from './support/audio-probe';
+import { getButton, getHeader, openTab, restartApp } from './support/app';
+import { openAppWithProbe } from './support/audio-probe';
 import { exportMidiNotes } from './support/export';
 import { getKey } from './support/keyboard';
 import { activateBuiltInScale } from './support/library';
@@ -13,13 +13,11 @@ const EXPECTED_MIDI_PITCHES = [0, 7, 13, 22].map((stepCount) =>
 );
 
 test('a maqam is played, sequenced and, after a restart, exported in tune', async ({ page }) => {
-  const probe = await installAudioProbe(page);
-  await openApp(page);
+  const probe = await openAppWithProbe(page);
   await activateBuiltInScale(page, 'Maqam Bayati');
 
   await test.step('a key sounds', async () => {
     await openTab(page, 'Keyboard');
-    await probe.waitUntilReady();
     const touchscreen = await createTouchscreen(page);
     await touchscreen.pressFingers([await getElementPoint(getKey(page, 1))]);
     await probe.waitForSound();

@@ -2,7 +2,7 @@ import { buildPattern } from '@kleisma/core/test-support/builders';
 import type { Page } from '@playwright/test';
 
 import { getButton, getControl, getHeader, openApp, openTab, restartApp } from './support/app';
-import { DRY_SINE_SETTINGS, installAudioProbe } from './support/audio-probe';
+import { DRY_SINE_SETTINGS, openAppWithProbe } from './support/audio-probe';
 import { exportMidiNotes } from './support/export';
 import { activateBuiltInScale } from './support/library';
 import {
@@ -116,10 +116,11 @@ test('a step beyond the scale plays again in a scale that is large enough', asyn
 });
 
 test('an edit during playback is heard without a restart', async ({ page }) => {
-  const probe = await installAudioProbe(page);
-  const settings = { ...DRY_SINE_SETTINGS, activeScaleId: 'just-major', rootHz: 400 };
-  await openSequencer(page, { notes: [0], stepCount: 1, stepLength: '1/4' }, settings);
-  await probe.waitUntilReady();
+  const probe = await openAppWithProbe(page, {
+    patterns: [buildPattern({ notes: [0], stepCount: 1, stepLength: '1/4' })],
+    settings: { ...DRY_SINE_SETTINGS, activeScaleId: 'just-major', rootHz: 400 },
+  });
+  await openTab(page, 'Sequencer');
   await startPlayback(page);
 
   await getButton(page, 'Step tools').tap();

@@ -1,5 +1,5 @@
 import { getButton, getControl, openApp, openTab, restartApp } from './support/app';
-import { DRY_SINE_SETTINGS, installAudioProbe } from './support/audio-probe';
+import { DRY_SINE_SETTINGS, openAppWithProbe } from './support/audio-probe';
 import { tapAndDownloadFile } from './support/files';
 import { latchKeys } from './support/keyboard';
 import { chooseScaleAction, getScaleRow, openBuiltInScale } from './support/library';
@@ -16,9 +16,7 @@ test('an imported .ascl file plays its pitches from its reference root', async (
     '2/1',
     '! @ABL REFERENCE_PITCH 3 2 450',
   ];
-  const probe = await installAudioProbe(page);
-  await openApp(page, { settings: DRY_SINE_SETTINGS });
-  await probe.waitUntilReady();
+  const probe = await openAppWithProbe(page, { settings: DRY_SINE_SETTINGS });
   await importTuningFiles(page, [{ fileName: 'Neutral.ASCL', content: lines.join('\r\n') }]);
   await getButton(page, 'Show in My Scales').tap();
   await getScaleRow(page, 'Neutral').tap();

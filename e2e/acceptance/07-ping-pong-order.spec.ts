@@ -1,15 +1,14 @@
 import { buildPattern } from '@kleisma/core/test-support/builders';
 
-import { getButton, getControl, openApp, openTab, restartApp } from '../support/app';
-import { DRY_SINE_SETTINGS, installAudioProbe } from '../support/audio-probe';
+import { getButton, getControl, openTab, restartApp } from '../support/app';
+import { DRY_SINE_SETTINGS, openAppWithProbe } from '../support/audio-probe';
 import { enterMelody } from '../support/patterns';
 import { expect, test } from '../support/test';
 
 const ROOT_HZ = 440;
 
 test('acceptance check 7: ping-pong plays steps 1, 2, 3, 4, 3, 2, 1, 2', async ({ page }) => {
-  const probe = await installAudioProbe(page);
-  await openApp(page, {
+  const probe = await openAppWithProbe(page, {
     patterns: [buildPattern({ stepCount: 4, stepLength: '1/4' })],
     settings: { ...DRY_SINE_SETTINGS, activeScaleId: '12-tet-chromatic', rootHz: ROOT_HZ },
   });

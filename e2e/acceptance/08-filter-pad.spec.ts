@@ -1,7 +1,7 @@
 import { buildPattern } from '@kleisma/core/test-support/builders';
 
-import { getButton, getHeader, openApp, openTab, restartApp } from '../support/app';
-import { installAudioProbe } from '../support/audio-probe';
+import { getButton, getHeader, openTab, restartApp } from '../support/app';
+import { openAppWithProbe } from '../support/audio-probe';
 import { getFxPad, openFxDrawer } from '../support/keyboard';
 import { expect, test } from '../support/test';
 import { createTouchscreen, getElementPoint } from '../support/touch';
@@ -12,9 +12,7 @@ const WIDE_PATTERN = buildPattern({ notes: [{ octave: -2 }, { octave: 2 }], step
 test('acceptance check 8: dragging the filter pad to the lower left darkens the sound and is saved', async ({
   page,
 }) => {
-  const probe = await installAudioProbe(page);
-  await openApp(page, { patterns: [WIDE_PATTERN] });
-  await probe.waitUntilReady();
+  const probe = await openAppWithProbe(page, { patterns: [WIDE_PATTERN] });
   await openTab(page, 'Sequencer');
   await getButton(getHeader(page), 'Play').tap();
   await openFxDrawer(page);

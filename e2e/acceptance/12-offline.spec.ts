@@ -1,5 +1,5 @@
-import { getButton, openApp, openTab } from '../support/app';
-import { installAudioProbe } from '../support/audio-probe';
+import { getButton, openTab } from '../support/app';
+import { openAppWithProbe } from '../support/audio-probe';
 import { downloadExport, openExportSheet, selectExportOption } from '../support/export';
 import { tapAndDownloadFile } from '../support/files';
 import { saveDraftAs, tapDot } from '../support/galaxy';
@@ -24,9 +24,8 @@ test('acceptance check 12: every tab and export works with no network', async ({
     },
   );
   await context.routeWebSocket(/./, (webSocket) => void blockedUrls.push(webSocket.url()));
-  const probe = await installAudioProbe(page);
+  const probe = await openAppWithProbe(page);
   const exportedFiles = [];
-  await openApp(page);
 
   await test.step('Galaxy', async () => {
     await tapDot(page, '3/2');

@@ -1,10 +1,12 @@
 import type { SynthCommand } from '@kleisma/core';
+import type { StudioFields } from '@kleisma/core/test-support/builders';
 import { detectNotes } from '@kleisma/synth/test-support/detect-notes';
 import { DRY_FX } from '@kleisma/synth/test-support/dry-fx';
 import { measureLevelDb } from '@kleisma/synth/test-support/levels';
 import { measureCentroidHz, measureFrequencyHz } from '@kleisma/synth/test-support/spectrum';
 import { expect, type Page } from '@playwright/test';
 
+import { openApp } from './app';
 import { getSynthBody, readTappedOutput, tapSynthFrames } from './audio-tap';
 
 const SILENCE_DB = -70;
@@ -12,8 +14,8 @@ const SILENCE_DB = -70;
 /** Settings under which each note is one clean partial, as `recordPitchesHz` requires. */
 export const DRY_SINE_SETTINGS = { sound: 'sine', fx: DRY_FX } as const;
 
-/** Taps the output of the real synth page. Call it before `openApp`. */
-export async function installAudioProbe(page: Page) {
+/** Taps the output of the real synth page. It must run before the page loads. */
+async function installAudioProbe(page: Page) {
   await tapSynthFrames(page);
   const synthBody = getSynthBody(page);
   const readOutput = (startIndex: number) => readTappedOutput(synthBody, startIndex);
@@ -91,4 +93,12 @@ export async function installAudioProbe(page: Page) {
       return (await listPitchesHz()).slice(0, noteCount);
     },
   };
+}
+
+/** Opens the app, and returns a probe of the synth's output once the synth is ready. */
+export async function openAppWithProbe(page: Page, storedData?: StudioFields) {
+  const probe = await installAudioProbe(page);
+  await openApp(page, storedData);
+  await probe.waitUntilReady();
+  return probe;
 }

@@ -2,9 +2,9 @@ import { buildScale } from '@kleisma/core/test-support/builders';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
-import { AppState } from 'react-native';
 
-import { mountApp, pressControl, renderApp } from '../test-support/render-app';
+import { emitAppState } from '../test-support/emit-app-state';
+import { closeApp, mountApp, pressControl, renderApp } from '../test-support/render-app';
 import { openSettings, renderSettings } from '../test-support/settings';
 import { getSlider } from '../test-support/sliders';
 import { createTestServices } from '../test-support/test-services';
@@ -26,11 +26,6 @@ function setVolumePercent(percent) {
 
 function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-function emitAppState(state) {
-  const calls = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
-  return act(async () => calls.forEach(([, listener]) => listener(state)));
 }
 
 function createServicesWithUnreadableRecord() {
@@ -79,7 +74,7 @@ test('leaving the foreground writes without waiting for the debounce', async () 
   const { storage } = await renderSettings();
   setVolumePercent(40);
 
-  await emitAppState('background');
+  await act(async () => emitAppState('background'));
 
   expect(storage.writtenKeys).toEqual([SETTINGS_KEY]);
 });
@@ -130,7 +125,7 @@ describe('with an unreadable record', () => {
 
   test('a dismissed banner stays hidden at the next launch', async () => {
     await pressControl('button', 'Dismiss');
-    await act(async () => screen.unmount());
+    await closeApp();
 
     await renderApp(services);
 

@@ -1,7 +1,7 @@
 import { readMidiNotes } from '@kleisma/core/test-support/read-midi';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressControl, renderApp } from '../test-support/render-app';
+import { closeApp, pressControl, renderApp } from '../test-support/render-app';
 
 /** Degree 1 of Maqam Bayati sounds at step 7 of 53-TET. */
 const EXPECTED_SEMITONES = (12 * 7) / 53;
@@ -31,7 +31,7 @@ test('a step set before a restart is exported in tune after it', async () => {
   await pressControl('button', 'Step 1, off');
   await pressControl('radio', /^Degree 1,/);
 
-  await act(async () => screen.unmount());
+  await closeApp();
   await renderApp(services);
   await pressControl('tab', 'Sequencer');
   await pressControl('button', 'Export MIDI');

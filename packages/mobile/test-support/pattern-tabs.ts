@@ -1,5 +1,5 @@
 import { buildPattern } from '@kleisma/core/test-support/builders';
-import { act, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 
 import { pressControl, renderApp } from './render-app';
 import { createTestServices } from './test-services';
@@ -21,16 +21,4 @@ export async function emitStepEvent(audioEngine, stepIndex) {
     audioEngine.emitEvent({ type: 'step', stepIndex });
     jest.advanceTimersByTime(FRAME_MS);
   });
-}
-
-export function listPlayedFrequenciesHz(audioEngine) {
-  return audioEngine.listCallArgs('noteOn').map(([frequencyHz]) => frequencyHz);
-}
-
-/** Returns the native views that `runAction` renders again, which gives them a new props object. */
-export async function listRenderedViews(runAction) {
-  const views = screen.UNSAFE_root.findAll((node) => typeof node.type === 'string');
-  const previousProps = views.map((view) => view.props);
-  await runAction();
-  return views.filter((view, viewIndex) => view.props !== previousProps[viewIndex]);
 }

@@ -1,3 +1,4 @@
+import { openStorage } from '@kleisma/core/test-support/storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -35,6 +36,17 @@ export async function renderApp(services = createTestServices()) {
   await screen.findByRole('tab', { name: 'Galaxy' });
   await emitLayoutEvents();
   return services;
+}
+
+/** Unmounts the app, which writes its pending changes. */
+export function closeApp() {
+  return act(async () => screen.unmount());
+}
+
+/** Closes the app and returns the data that the next launch would load. */
+export async function readStoredData({ storage }) {
+  await closeApp();
+  return (await openStorage(storage)).data;
 }
 
 export async function pressControl(role, name) {

@@ -3,10 +3,10 @@ import { buildDraft } from '@kleisma/core/test-support/galaxy';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { listHeldFrequenciesHz } from '../../../test-support/engine-calls';
 import { getDotPoint, listTrayDegrees, tapDot } from '../../../test-support/galaxy';
-import { listHeldFrequenciesHz } from '../../../test-support/keyboard';
-import { listRenderedViews } from '../../../test-support/pattern-tabs';
 import { pressControl, renderApp } from '../../../test-support/render-app';
+import { listRenderedViews } from '../../../test-support/rendered-views';
 import { createTestServices } from '../../../test-support/test-services';
 
 function renderGalaxy(draft = buildDraft({ pitches: [] })) {

@@ -2,12 +2,8 @@ import { buildScale } from '@kleisma/core/test-support/builders';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import {
-  latchKey,
-  listHeldFrequenciesHz,
-  renderKeyboard,
-  sendKeyEvent,
-} from '../../../test-support/keyboard';
+import { listHeldFrequenciesHz } from '../../../test-support/engine-calls';
+import { latchKey, renderKeyboard, sendKeyEvent } from '../../../test-support/keyboard';
 import { sendPointerEvent } from '../../../test-support/pointers';
 import { emitLayoutEvents, pressControl } from '../../../test-support/render-app';
 import { getSlider } from '../../../test-support/sliders';

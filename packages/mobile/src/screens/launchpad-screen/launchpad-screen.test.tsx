@@ -1,14 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
-import {
-  emitStepEvent,
-  listPlayedFrequenciesHz,
-  listRenderedViews,
-  renderPatternTab,
-} from '../../../test-support/pattern-tabs';
+import { listPlayedFrequenciesHz } from '../../../test-support/engine-calls';
+import { emitStepEvent, renderPatternTab } from '../../../test-support/pattern-tabs';
 import { sendPointerEvent } from '../../../test-support/pointers';
 import { emitLayoutEvents, pressControl } from '../../../test-support/render-app';
+import { listRenderedViews } from '../../../test-support/rendered-views';
 
 /** Degree 2 is 5/4 and degree 4 is 3/2. */
 const SETTINGS = { activeScaleId: 'just-major', rootHz: 400 };
@@ -59,6 +56,14 @@ describe('a tap on a cell', () => {
     await sendStroke(getCellPoint(2, 3));
 
     expect(triggerHaptic).toHaveBeenCalledTimes(1);
+  });
+
+  test('triggers no haptic while haptics are off', async () => {
+    const { triggerHaptic } = await renderPatternTab('Launchpad', {}, { hapticsOn: false });
+
+    await sendStroke(getCellPoint(2, 3));
+
+    expect(triggerHaptic).not.toHaveBeenCalled();
   });
 
   test('sounds the added note while the transport is stopped', async () => {

@@ -4,6 +4,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pressControl, renderApp } from '../../../test-support/render-app';
 import { createTestServices } from '../../../test-support/test-services';
 
+const STUDY_SCALES = [
+  buildScale({ id: 'first', name: 'Study one', tradition: 'Gamelan' }),
+  buildScale({ id: 'second', name: 'Study two' }),
+];
+
 async function openLibrary(storedData?) {
   const services = await renderApp(createTestServices(storedData));
   await pressControl('tab', 'Library');
@@ -47,13 +52,17 @@ test('the no-results button clears the query', async () => {
   expect(screen.getByText('Maqam Bayati')).toBeOnTheScreen();
 });
 
+test('the query applies to My Scales', async () => {
+  await openLibrary({ scales: STUDY_SCALES });
+
+  await pressControl('radio', 'My Scales');
+  await typeQuery('two');
+
+  expect(screen.getByText(/^Study/)).toHaveTextContent('Study two');
+});
+
 test('the tradition filter applies to My Scales', async () => {
-  await openLibrary({
-    scales: [
-      buildScale({ id: 'first', name: 'Study one', tradition: 'Gamelan' }),
-      buildScale({ id: 'second', name: 'Study two' }),
-    ],
-  });
+  await openLibrary({ scales: STUDY_SCALES });
   await pressControl('radio', 'My Scales');
 
   await pressControl('radio', 'Gamelan');

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { latchKey, listHeldFrequenciesHz, renderKeyboard } from '../../../test-support/keyboard';
+import { listHeldFrequenciesHz } from '../../../test-support/engine-calls';
+import { latchKey, renderKeyboard } from '../../../test-support/keyboard';
 import { pressControl } from '../../../test-support/render-app';
 
 function openRootSheet() {

@@ -3,11 +3,11 @@ import { buildPattern } from '@kleisma/core/test-support/builders';
 import { SEPTIMAL_SCALE } from '@kleisma/core/test-support/example-scales';
 import { buildDraft } from '@kleisma/core/test-support/galaxy';
 import { listStepDegrees } from '@kleisma/core/test-support/pattern-notes';
-import { openStorage } from '@kleisma/core/test-support/storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listTrayDegrees, tapDot } from '../../../test-support/galaxy';
-import { pressControl, renderApp } from '../../../test-support/render-app';
+import { chooseScaleAction, openUserScale } from '../../../test-support/library';
+import { pressControl, readStoredData, renderApp } from '../../../test-support/render-app';
 import { createTestServices } from '../../../test-support/test-services';
 
 /** Plays 3/2 and 7/4. */
@@ -32,17 +32,12 @@ async function saveDraft(textByLabel = {}) {
 }
 
 async function editSeptimalFromLibrary() {
-  await pressControl('tab', 'Library');
-  await pressControl('radio', 'My Scales');
-  await pressControl('button', /^Septimal, 4 notes/);
-  await pressControl('button', 'More actions');
-  await pressControl('button', 'Edit in Galaxy');
+  await openUserScale('Septimal');
+  await chooseScaleAction('Edit in Galaxy');
 }
 
-/** Closes the app, which flushes pending writes, and returns what a launch would load. */
-async function readStoredData({ storage }) {
-  await act(async () => screen.unmount());
-  const { userScales, patterns, draft } = (await openStorage(storage)).data;
+async function readStoredRecords(services) {
+  const { userScales, patterns, draft } = await readStoredData(services);
   return { scales: [...userScales.values()], pattern: patterns.get(PATTERN.id), draft };
 }
 
@@ -52,7 +47,7 @@ describe('a new scale', () => {
 
     await saveDraft({ Name: '  Open  fifth ', Tradition: ' Drone ' });
 
-    expect((await readStoredData(services)).scales).toContainEqual(
+    expect((await readStoredRecords(services)).scales).toContainEqual(
       expect.objectContaining({ name: 'Open fifth', tradition: 'Drone', isFixedTuning: false }),
     );
   });
@@ -62,7 +57,7 @@ describe('a new scale', () => {
 
     await saveDraft({ Name: 'Open fifth' });
 
-    expect((await readStoredData(services)).draft).toEqual(EMPTY_DRAFT);
+    expect((await readStoredRecords(services)).draft).toEqual(EMPTY_DRAFT);
   });
 
   test.each([
@@ -95,7 +90,7 @@ describe('an edited scale', () => {
 
     await pressControl('button', 'Cancel');
 
-    expect((await readStoredData(services)).draft).toEqual(buildDraft());
+    expect((await readStoredRecords(services)).draft).toEqual(buildDraft());
   });
 
   test('discarding the unsaved draft loads the scale in Galaxy', async () => {
@@ -121,7 +116,7 @@ describe('an edited scale', () => {
 
     await saveDraft();
 
-    expect(listStepDegrees((await readStoredData(services)).pattern)).toEqual([3, 4]);
+    expect(listStepDegrees((await readStoredRecords(services)).pattern)).toEqual([3, 4]);
   });
 
   test('a built-in scale is saved as a copy that stays a fixed tuning', async () => {
@@ -130,7 +125,7 @@ describe('an edited scale', () => {
 
     await saveDraft();
 
-    expect((await readStoredData(services)).scales).toContainEqual(
+    expect((await readStoredRecords(services)).scales).toContainEqual(
       expect.objectContaining({ name: '12-TET chromatic copy', isFixedTuning: true }),
     );
   });
@@ -146,7 +141,7 @@ describe('an edited scale', () => {
 
     await pressControl('button', choice);
 
-    const { scales, pattern } = await readStoredData(services);
+    const { scales, pattern } = await readStoredRecords(services);
     const scaleSizes = scales.map((scale) => `${scale.name}: ${scale.degrees.length}`);
     expect(scaleSizes.sort()).toEqual(expectedScales);
     expect(listStepDegrees(pattern)).toEqual(expectedDegrees);

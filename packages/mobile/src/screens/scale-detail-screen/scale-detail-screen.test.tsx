@@ -1,6 +1,7 @@
 import { buildScale } from '@kleisma/core/test-support/builders';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { chooseScaleAction, openUserScale } from '../../../test-support/library';
 import { pressControl, renderApp } from '../../../test-support/render-app';
 import { createTestServices } from '../../../test-support/test-services';
 import { getPitchColor, RESTING_PITCH_OPACITY } from '../../theme/pitch-color';
@@ -9,15 +10,14 @@ import { getPitchColor, RESTING_PITCH_OPACITY } from '../../theme/pitch-color';
 async function openScaleDetail({ scaleFields = {}, settings = {} } = {}) {
   const scale = buildScale({ id: 'third', name: 'Third', pitches: [[5, 4]], ...scaleFields });
   const services = await renderApp(createTestServices({ scales: [scale], settings }));
-  await pressControl('tab', 'Library');
-  await pressControl('radio', 'My Scales');
-  await pressControl('button', /^Third, 2 notes/);
+  await openUserScale(scale.name);
   return services;
 }
 
-async function chooseScaleAction(actionName) {
-  await pressControl('button', 'More actions');
-  await pressControl('button', actionName);
+async function openMaqamRast() {
+  await renderApp();
+  await pressControl('tab', 'Library');
+  await pressControl('button', /^Maqam Rast, Arabic maqam/);
 }
 
 test('Activate shows the scale in the header', async () => {
@@ -63,6 +63,33 @@ test('the row of the sounding degree is lit during a preview', async () => {
   expect(screen.getByLabelText(/^Play degree 1/)).toHaveStyle({
     backgroundColor: getPitchColor(386.3, RESTING_PITCH_OPACITY),
   });
+});
+
+test('a degree row shows the step from the degree below', async () => {
+  await openScaleDetail({ scaleFields: { isFixedTuning: true } });
+
+  expect(screen.getByLabelText(/^Play the top note/)).toHaveTextContent(/813\.7/);
+});
+
+test.each([
+  ['12-TET', /up to 13\.7¢/],
+  ['53-TET', /up to 1\.4¢/],
+  ['Just intonation', /exact/],
+])('the picker shows the largest error of %s for this scale', async (name, expectedText) => {
+  await openScaleDetail();
+
+  await pressControl('button', 'Tuning');
+
+  expect(screen.getByRole('radio', { name })).toHaveTextContent(expectedText);
+});
+
+test('choosing Auto in the picker ends a manual override', async () => {
+  await openScaleDetail({ settings: { tuningMode: 'manual', manualTuningId: '12tet' } });
+
+  await pressControl('button', 'Tuning');
+  await pressControl('radio', 'Auto');
+
+  expect(screen.getByText('31-TET · Auto · within 9.7¢')).toBeOnTheScreen();
 });
 
 test('a tuning chosen in the picker applies to the active scale too', async () => {
@@ -144,4 +171,19 @@ test('a mode is saved to My Scales under its starting degree', async () => {
   await pressControl('button', 'Save as new scale');
 
   expect(screen.getByRole('button', { name: /^Third from 1, 2 notes/ })).toBeOnTheScreen();
+});
+
+test('the menu of a built-in scale has no action that would change it', async () => {
+  await openMaqamRast();
+
+  await pressControl('button', 'More actions');
+
+  expect(screen.getByRole('button', { name: 'Duplicate' })).toBeOnTheScreen();
+  expect(screen.queryByText(/^(Rename|Edit pitches|Delete)$/)).toBeNull();
+});
+
+test('five similar scales are listed with their distance', async () => {
+  await openMaqamRast();
+
+  expect(screen.getAllByRole('button', { name: /(¢ apart|same pitches)$/ })).toHaveLength(5);
 });

@@ -1,12 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
-import {
-  emitStepEvent,
-  listRenderedViews,
-  renderPatternTab,
-} from '../../../test-support/pattern-tabs';
+import { emitStepEvent, renderPatternTab } from '../../../test-support/pattern-tabs';
 import { pressControl } from '../../../test-support/render-app';
+import { listRenderedViews } from '../../../test-support/rendered-views';
 
 function renderSequencer(patternFields?) {
   return renderPatternTab('Sequencer', patternFields);
@@ -127,6 +124,15 @@ describe('during playback', () => {
     await pressControl('radio', /^1\/8T/);
 
     expect(audioEngine.listCallArgs('updateSequence')).toMatchObject([[{ stepLength: '1/8T' }]]);
+  });
+
+  test('choosing Random again gives the playing sequence a new order', async () => {
+    const audioEngine = await renderPlayingSequencer({ mode: 'random', randomSeed: 1 });
+
+    await pressControl('radio', 'Random');
+
+    const [[sequence]] = audioEngine.listCallArgs('updateSequence');
+    expect(sequence.randomSeed).not.toBe(1);
   });
 
   test('the highlight follows the play order', async () => {

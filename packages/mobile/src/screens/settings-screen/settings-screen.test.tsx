@@ -1,9 +1,11 @@
 import { MAX_BACKUP_BYTES, parseBackupFile } from '@kleisma/core';
 import { buildBackupBytes } from '@kleisma/core/test-support/backups';
 import { buildScale } from '@kleisma/core/test-support/builders';
+import { buildPickedFile } from '@kleisma/core/test-support/tuning-files';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import packageJson from '../../../package.json';
+import { listPlayedFrequenciesHz } from '../../../test-support/engine-calls';
 import { pressControl } from '../../../test-support/render-app';
 import { renderSettings } from '../../../test-support/settings';
 import { createTestServices } from '../../../test-support/test-services';
@@ -13,7 +15,7 @@ const BACKUP_BYTES = buildBackupBytes({ scales: [SCALE], settings: { hapticsOn: 
 
 async function pickBackupFile(bytes, fileFields = {}) {
   const services = await renderSettings();
-  const file = { fileName: 'backup.json', sizeBytes: bytes.length, readBytes: async () => bytes };
+  const file = buildPickedFile('backup.json', bytes);
   services.pickFiles.mockResolvedValue([{ ...file, ...fileFields }]);
   await pressControl('button', 'Restore');
   return services;
@@ -71,8 +73,7 @@ test('a guide example plays the root and its interval', async () => {
 
   await pressControl('button', 'Hear 3/2 with the root');
 
-  const frequenciesHz = audioEngine.listCallArgs('noteOn').map(([frequencyHz]) => frequencyHz);
-  expect(frequenciesHz).toEqual([200, expect.closeTo(300)]);
+  expect(listPlayedFrequenciesHz(audioEngine)).toEqual([200, expect.closeTo(300)]);
 });
 
 test.each([

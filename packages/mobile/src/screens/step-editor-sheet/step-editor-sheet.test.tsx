@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { listPlayedFrequenciesHz, renderPatternTab } from '../../../test-support/pattern-tabs';
+import { listPlayedFrequenciesHz } from '../../../test-support/engine-calls';
+import { renderPatternTab } from '../../../test-support/pattern-tabs';
 import { pressControl } from '../../../test-support/render-app';
 import { getSlider } from '../../../test-support/sliders';
 

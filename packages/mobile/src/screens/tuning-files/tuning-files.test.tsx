@@ -3,6 +3,7 @@ import { buildScale } from '@kleisma/core/test-support/builders';
 import { buildPickedFile, createNumberedScalaText } from '@kleisma/core/test-support/tuning-files';
 import { act, screen } from '@testing-library/react-native';
 
+import { chooseAddAction, chooseScaleAction, openUserScale } from '../../../test-support/library';
 import { pressControl, renderApp } from '../../../test-support/render-app';
 import { createTestServices } from '../../../test-support/test-services';
 import { listOutcomeDetails } from './outcome-text';
@@ -17,9 +18,7 @@ function buildNumberedFiles(fileCount) {
 
 async function startImport(pickFiles) {
   await renderApp({ ...createTestServices(), pickFiles });
-  await pressControl('tab', 'Library');
-  await pressControl('button', 'Add a scale');
-  await pressControl('button', /^Import file/);
+  await chooseAddAction(/^Import file/);
 }
 
 function importFiles(files) {
@@ -121,11 +120,9 @@ describe('import', () => {
 test('Scale detail exports the pitches of the current tuning and root', async () => {
   const settings = { tuningMode: 'manual', manualTuningId: '12tet', rootHz: 432 };
   const { shareFile } = await renderApp(createTestServices({ scales: [buildScale()], settings }));
-  await pressControl('tab', 'Library');
-  await pressControl('radio', 'My Scales');
-  await pressControl('button', /^Test scale,/);
-  await pressControl('button', 'More actions');
-  await pressControl('button', /^Export tuning file/);
+  await openUserScale('Test scale');
+
+  await chooseScaleAction(/^Export tuning file/);
 
   await pressControl('button', /^Ableton/);
 

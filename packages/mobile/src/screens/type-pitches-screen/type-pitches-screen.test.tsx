@@ -1,13 +1,8 @@
-import { loadStudioData } from '@kleisma/core';
-import {
-  buildDegree,
-  buildPattern,
-  buildScale,
-  buildStudioData,
-} from '@kleisma/core/test-support/builders';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildDegree, buildPattern, buildScale } from '@kleisma/core/test-support/builders';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressControl, renderApp } from '../../../test-support/render-app';
+import { chooseAddAction, chooseScaleAction, openUserScale } from '../../../test-support/library';
+import { pressControl, readStoredData, renderApp } from '../../../test-support/render-app';
 import { createTestServices } from '../../../test-support/test-services';
 
 const LABELLED_DEGREE = { ...buildDegree(1200 / 17), label: 'Re' };
@@ -17,28 +12,18 @@ const USER_SCALE = buildScale({
 
 async function openNewScale() {
   await renderApp();
-  await pressControl('tab', 'Library');
-  await pressControl('button', 'Add a scale');
-  await pressControl('button', /^Type pitches/);
+  await chooseAddAction(/^Type pitches/);
 }
 
-async function openUserScale(patterns?) {
+async function openStoredScale(patterns?) {
   const services = await renderApp(createTestServices({ scales: [USER_SCALE], patterns }));
-  await pressControl('tab', 'Library');
-  await pressControl('radio', 'My Scales');
-  await pressControl('button', /^Test scale, 3 notes/);
-  await pressControl('button', 'More actions');
-  await pressControl('button', 'Edit pitches');
+  await openUserScale(USER_SCALE.name);
+  await chooseScaleAction('Edit pitches');
   return services;
 }
 
 function getLine(lineNumber) {
   return screen.getByLabelText(`Line ${lineNumber}`);
-}
-
-async function readStoredData({ storage }) {
-  await act(async () => screen.unmount());
-  return (await loadStudioData(storage, buildStudioData())).data;
 }
 
 test('each pasted line shows the cents that it was read as', async () => {
@@ -79,7 +64,7 @@ test('Save names the error of the line being typed', async () => {
 });
 
 test('Return inserts an empty line', async () => {
-  await openUserScale();
+  await openStoredScale();
 
   fireEvent(getLine(1), 'submitEditing', { nativeEvent: { text: '70.588 Re' } });
 
@@ -87,7 +72,7 @@ test('Return inserts an empty line', async () => {
 });
 
 test('an oversized paste is refused and changes no line', async () => {
-  await openUserScale();
+  await openStoredScale();
 
   fireEvent.changeText(getLine(2), '5/4\n'.repeat(1000));
 
@@ -118,7 +103,7 @@ test('cancelling the discard question keeps the typed text', async () => {
 });
 
 test('an unchanged scale closes without a question', async () => {
-  await openUserScale();
+  await openStoredScale();
 
   await pressControl('button', 'Back');
 
@@ -126,7 +111,7 @@ test('an unchanged scale closes without a question', async () => {
 });
 
 test('an edit keeps the label and exact cents of an unchanged line', async () => {
-  const services = await openUserScale();
+  const services = await openStoredScale();
   fireEvent.changeText(getLine(2), '7/4');
 
   await pressControl('button', 'Save');
@@ -137,7 +122,7 @@ test('an edit keeps the label and exact cents of an unchanged line', async () =>
 
 test('an added pitch changes no melody', async () => {
   const pattern = buildPattern({ scaleId: USER_SCALE.id, notes: [2] });
-  const services = await openUserScale([pattern]);
+  const services = await openStoredScale([pattern]);
   fireEvent.changeText(getLine(3), '5/4');
 
   await pressControl('button', 'Save');

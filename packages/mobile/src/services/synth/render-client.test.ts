@@ -53,13 +53,21 @@ test('progress is forwarded and ends at 1', () => {
   expect(onProgress.mock.calls).toEqual([[0.4], [1]]);
 });
 
-test('aborting cancels the render, and a chunk in transit is ignored', async () => {
+test('aborting rejects the render', async () => {
+  const { abortController, result } = startRender();
+
+  abortController.abort();
+
+  await expect(result).rejects.toThrow('aborted');
+});
+
+test('cancelRender is the last command of an aborted render, even with a chunk in transit', async () => {
   const { abortController, commands, result, sendFromPage } = startRender();
 
   abortController.abort();
   sendFromPage(FIRST_CHUNK);
+  await result.catch(() => {});
 
-  await expect(result).rejects.toThrow('aborted');
   expect(commands.at(-1)).toEqual({ type: 'cancelRender', renderId: 1 });
 });
 
