@@ -36,6 +36,7 @@ export function FxDrawer({ placement = 'overlay', onClose }: FxDrawerProps): Rea
       <View
         role="region"
         aria-label={t('title')}
+        collapsable={false}
         onAccessibilityEscape={onClose}
         className="flex-1 rounded-t-sheet bg-panelBackground px-4 pb-3"
       >
