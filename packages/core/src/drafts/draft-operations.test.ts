@@ -72,6 +72,10 @@ test('clearing keeps the root, the period and the source scale', () => {
   expect(clearDraftDegrees(draft)).toEqual({ ...draft, degrees: [ROOT_DEGREE] });
 });
 
+test('clearing a draft whose source scale was deleted returns to the octave', () => {
+  expect(clearDraftDegrees(buildDraft({ period: [3, 1] }))).toEqual(EMPTY_DRAFT);
+});
+
 test.each([
   ['an empty new scale', EMPTY_DRAFT, null, false],
   ['a new scale with a degree', buildDraft(), null, true],

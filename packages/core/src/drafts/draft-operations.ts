@@ -9,7 +9,7 @@ import {
   pickScalePitches,
 } from '../scales/scale-pitches';
 import type { Degree, Scale } from '../scales/scale-schema';
-import type { Draft } from './draft-schema';
+import { EMPTY_DRAFT, type Draft } from './draft-schema';
 
 export class DraftError extends CoreError<'tooManyDegrees' | 'degreeOutsidePeriod'> {}
 
@@ -61,7 +61,9 @@ export function toggleDraftDegree(draft: Draft, degree: Degree, sourceScale: Sca
   return addDraftDegree(draft, sourceDegree ?? degree);
 }
 
-/** Removes every degree except the root. The period and the source scale stay. */
+/** Removes every degree except the root. Only a draft with a source scale keeps its period. */
 export function clearDraftDegrees(draft: Draft): Draft {
+  // A copy, because the tray's undo history treats `EMPTY_DRAFT` itself as another scale.
+  if (draft.sourceScaleId === null) return { ...EMPTY_DRAFT };
   return { ...draft, degrees: draft.degrees.slice(0, 1) };
 }
