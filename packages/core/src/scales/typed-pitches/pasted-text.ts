@@ -8,6 +8,9 @@ const MIN_LIST_ITEM_COUNT = 3;
 
 const LINE_BREAK_PATTERN = /\r\n|[\r\n\u2028\u2029]/;
 
+/** A comment, or a description with a letter in it. */
+const SCALA_FIRST_LINE_PATTERN = /^(?:!|.*\p{L})/u;
+
 /** Splits a list such as `9/8, 5/4, 3/2` or `204 386 702`. Any other text stays one line. */
 function splitPitchList(text: string): string[] {
   // In `9/8,5/4,3/2` or `203.9,386.3,702.0`, a comma cannot be a decimal comma.
@@ -32,6 +35,7 @@ export function splitPitchLines(text: string): string[] {
  * the file's pitch count would be taken for cents.
  */
 export function parsePastedScalaFile(text: string): ScalePitches | null {
+  if (!SCALA_FIRST_LINE_PATTERN.test(text.trimStart())) return null;
   try {
     const scale = parseScalaScale(text);
     // A list of cents such as `0`, `17`, `33` parses too, with its second line as the count.

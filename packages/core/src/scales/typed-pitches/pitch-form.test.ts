@@ -68,6 +68,12 @@ test('a commented list of pitches is not read as a Scala file', () => {
   expect(listLineTexts(form)).toEqual(['! cents', ...centsTexts, '']);
 });
 
+test('consecutive integers are not read as a Scala file with the description "1"', () => {
+  const { form } = setPitchLineText(createPitchForm(), 0, '1\n2\n3\n4');
+
+  expect(listLineTexts(form)).toEqual(['1', '2', '3', '4', '']);
+});
+
 test('a pasted Scala file sets the period', () => {
   const { form } = setPitchLineText(createPitchForm(), 0, SCALA_TEXT);
 
