@@ -12,7 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useGoBack } from '../hooks/use-go-back';
 import { TRANSITION_MS } from '../theme/tokens';
-import { AppText } from './app-text';
+import { SheetTitle } from './sheet-title';
 
 const ENTRY_OFFSET = 80;
 const CLOSE_DRAG_DISTANCE = 70;
@@ -94,11 +94,7 @@ export function Sheet({
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false} className="gap-3 px-4 pb-3 pt-2">
                 <View className="h-1 w-10 self-center rounded-full bg-track" />
-                {header ?? (
-                  <AppText role="heading" size="heading" weight="semibold" numberOfLines={3}>
-                    {title}
-                  </AppText>
-                )}
+                {header ?? <SheetTitle title={title} />}
               </View>
             </GestureDetector>
             {layout === 'list' ? (

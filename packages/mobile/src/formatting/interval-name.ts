@@ -5,8 +5,10 @@ import { formatCents, formatRatio } from './numbers';
 
 /** Returns the degree's own label, else the common name of its ratio, else `null`. */
 export function formatIntervalName(degree: Degree): string | null {
-  const commonName = i18n.t(`galaxy:intervalNames.${formatRatio(degree)}`, { defaultValue: '' });
-  return degree.label || commonName || null;
+  if (degree.label) return degree.label;
+  const ratioText = formatRatio(degree);
+  if (ratioText === null) return null;
+  return i18n.t(`galaxy:intervalNames.${ratioText}`, { defaultValue: '' }) || null;
 }
 
 /** @example formatSpokenInterval(createRatioDegree(3, 2)) // '3/2, 702.0 cents' */

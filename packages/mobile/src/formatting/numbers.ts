@@ -5,6 +5,11 @@ export function formatCents(cents: number): string {
   return cents.toFixed(1);
 }
 
+/** @example formatCentsWithUnit(386.3137) // '386.3¢' */
+export function formatCentsWithUnit(cents: number): string {
+  return `${formatCents(cents)}¢`;
+}
+
 /** @example formatFrequencyHz(440) // '440.00' */
 export function formatFrequencyHz(frequencyHz: number): string {
   return frequencyHz.toFixed(2);
@@ -24,5 +29,5 @@ export function formatRatio(degree: Degree): string | null {
 
 /** Returns the degree's ratio, or its cents if it has none: `5/4` or `350.0¢`. */
 export function formatPitch(degree: Degree): string {
-  return formatRatio(degree) ?? `${formatCents(degree.cents)}¢`;
+  return formatRatio(degree) ?? formatCentsWithUnit(degree.cents);
 }

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '../app-text';
 import { Button } from '../button';
 import { Sheet } from '../sheet';
+import { SheetTitle } from '../sheet-title';
 import { HistoryButtons } from './history-buttons';
 import { TransformTile } from './transform-tile';
 
@@ -26,9 +26,7 @@ export function PatternToolsSheet({ layer, onExport }: PatternToolsSheetProps): 
   const title = t(`tools.title.${layer}`);
   const header = (
     <View className="flex-row items-center justify-between">
-      <AppText role="heading" size="heading" weight="semibold">
-        {title}
-      </AppText>
+      <SheetTitle title={title} />
       <HistoryButtons />
     </View>
   );

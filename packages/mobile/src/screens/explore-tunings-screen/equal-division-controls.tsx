@@ -18,7 +18,7 @@ import { PITCH_INPUT_PROPS } from '../../components/pitch-input-props';
 import { SectionLabel } from '../../components/section-label';
 import { SegmentedControl } from '../../components/segmented-control';
 import { TextField } from '../../components/text-field';
-import { formatCents } from '../../formatting/numbers';
+import { formatCentsWithUnit } from '../../formatting/numbers';
 import { formatPitchTextError } from '../../formatting/pitch-text-error';
 import type { ControlProps } from './control-props';
 import { IntegerControl } from './integer-control';
@@ -88,7 +88,7 @@ export function EqualDivisionControls({
             {...PITCH_INPUT_PROPS}
             label={t('equalDivision.typedPeriod')}
             value={entry?.text ?? formatPitchText(period)}
-            suffix={entry?.error ? undefined : `${formatCents(period.cents)}¢`}
+            suffix={entry?.error ? undefined : formatCentsWithUnit(period.cents)}
             errorMessage={entry?.error && formatPitchTextError(entry.error)}
             autoFocus={entry !== null}
             selectTextOnFocus

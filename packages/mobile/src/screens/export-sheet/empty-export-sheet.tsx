@@ -6,6 +6,7 @@ import { AppText } from '../../components/app-text';
 import { Button } from '../../components/button';
 import { Icon } from '../../components/icon';
 import { Sheet } from '../../components/sheet';
+import { SheetTitle } from '../../components/sheet-title';
 import { useGoBack } from '../../hooks/use-go-back';
 
 export function EmptyExportSheet(): ReactElement {
@@ -16,9 +17,7 @@ export function EmptyExportSheet(): ReactElement {
       <View className="h-14 w-14 items-center justify-center rounded-full bg-controlBackground">
         <Icon name="music" size={22} color="detailText" />
       </View>
-      <AppText role="heading" size="heading" weight="semibold">
-        {t('title')}
-      </AppText>
+      <SheetTitle title={t('title')} />
     </View>
   );
   const footer = <Button size="large" variant="primary" label={t('action')} onPress={goBack} />;

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/app-text';
 import { SegmentedControl } from '../../components/segmented-control';
+import { SheetTitle } from '../../components/sheet-title';
 import { EXPORT_FORMATS, type ExportFormat } from '../../stores/export-form-store';
 
 interface ExportHeaderProps {
@@ -15,9 +15,7 @@ export function ExportHeader({ format, onChange }: ExportHeaderProps): ReactElem
   const { t } = useTranslation('export');
   return (
     <View className="flex-row items-center justify-between gap-3">
-      <AppText role="heading" size="heading" weight="semibold">
-        {t('title')}
-      </AppText>
+      <SheetTitle title={t('title')} />
       <SegmentedControl
         label={t('format')}
         helpText={t('formatHelp')}

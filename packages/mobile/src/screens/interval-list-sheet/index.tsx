@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/app-text';
 import { SegmentedControl } from '../../components/segmented-control';
 import { Sheet } from '../../components/sheet';
+import { SheetTitle } from '../../components/sheet-title';
 import { useIntervalActions } from '../../hooks/use-interval-actions';
 import { IntervalRow } from './interval-row';
 
@@ -26,9 +27,7 @@ export function IntervalListSheet({ route }: StaticScreenProps<{ zoom: number }>
 
   const header = (
     <View className="flex-row items-baseline justify-between">
-      <AppText role="heading" size="heading" weight="semibold">
-        {t('intervalList.title')}
-      </AppText>
+      <SheetTitle title={t('intervalList.title')} />
       <AppText size="detail" color="detailText">
         {t('intervalList.summary', { intervalCount: points.length, zoom })}
       </AppText>

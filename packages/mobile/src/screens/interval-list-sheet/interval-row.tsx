@@ -14,7 +14,7 @@ import { Icon, type IconName } from '../../components/icon';
 import { PitchDot } from '../../components/pitch-dot';
 import { Touchable } from '../../components/touchable';
 import { formatIntervalName, formatSpokenInterval } from '../../formatting/interval-name';
-import { formatCents, formatRatio } from '../../formatting/numbers';
+import { formatCentsWithUnit, formatRatio } from '../../formatting/numbers';
 import type { IntervalActions } from '../../hooks/use-interval-actions';
 import { useStudio } from '../../hooks/use-studio';
 
@@ -63,7 +63,7 @@ export const IntervalRow = memo(function IntervalRow({
           </AppText>
         )}
       </View>
-      <AppText isTabular>{`${formatCents(point.cents)}¢`}</AppText>
+      <AppText isTabular>{formatCentsWithUnit(point.cents)}</AppText>
       <View
         className={`h-7 w-7 items-center justify-center rounded-full ${isSelected ? 'bg-accent' : 'bg-controlBackground'}`}
       >

@@ -4,10 +4,10 @@ import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/app-text';
 import { Button } from '../../components/button';
 import { IconButton } from '../../components/icon-button';
 import { Sheet } from '../../components/sheet';
+import { SheetTitle } from '../../components/sheet-title';
 import { useStudio } from '../../hooks/use-studio';
 import { ExampleList } from './example-list';
 import { PatternRow } from './pattern-row';
@@ -28,9 +28,7 @@ export function PatternPickerSheet(): ReactElement {
 
   const header = (
     <View className="flex-row items-center justify-between">
-      <AppText role="heading" size="heading" weight="semibold">
-        {t('picker.title')}
-      </AppText>
+      <SheetTitle title={t('picker.title')} />
       <Button
         variant="primary"
         icon="plus"

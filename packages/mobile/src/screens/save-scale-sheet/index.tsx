@@ -7,6 +7,7 @@ import { AppText } from '../../components/app-text';
 import { Button } from '../../components/button';
 import { PitchCircle } from '../../components/pitch-circle';
 import { Sheet } from '../../components/sheet';
+import { SheetTitle } from '../../components/sheet-title';
 import { TextField } from '../../components/text-field';
 import { useStores } from '../../hooks/app-context';
 import { useSaveScaleForm } from './use-save-scale-form';
@@ -23,9 +24,7 @@ export function SaveScaleSheet(): ReactElement {
     <View className="flex-row items-center gap-3">
       <PitchCircle pitches={data.draft} size={40} />
       <View className="flex-1">
-        <AppText role="heading" size="heading" weight="semibold">
-          {title}
-        </AppText>
+        <SheetTitle title={title} />
         <AppText size="detail" color="detailText">
           {t('common:noteCount', { count: data.draft.degrees.length })}
         </AppText>

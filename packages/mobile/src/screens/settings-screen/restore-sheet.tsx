@@ -8,6 +8,7 @@ import { Button } from '../../components/button';
 import { Icon } from '../../components/icon';
 import { PitchCircle } from '../../components/pitch-circle';
 import { Sheet } from '../../components/sheet';
+import { SheetTitle } from '../../components/sheet-title';
 import { Switch } from '../../components/switch';
 import { TAB_ICONS } from '../../theme/tab-icons';
 import { MergeSummary } from './merge-summary';
@@ -27,9 +28,7 @@ export function RestoreSheet({ plan, onSubmit }: RestoreSheetProps): ReactElemen
 
   const header = (
     <View>
-      <AppText role="heading" size="heading" weight="semibold">
-        {t('title')}
-      </AppText>
+      <SheetTitle title={t('title')} />
       <AppText size="detail" color="detailText">
         {t('createdAt', { date: new Date(plan.backupCreatedAt) })}
       </AppText>

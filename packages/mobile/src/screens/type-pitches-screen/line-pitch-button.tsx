@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/app-text';
 import { Touchable } from '../../components/touchable';
-import { formatCents } from '../../formatting/numbers';
+import { formatCents, formatCentsWithUnit } from '../../formatting/numbers';
 import { getPitchColor, getPitchTextColor, RESTING_PITCH_OPACITY } from '../../theme/pitch-color';
 
 interface LinePitchButtonProps {
@@ -28,7 +28,7 @@ export function LinePitchButton({
       onPress={onPress}
     >
       <AppText size="detail" weight="medium" isTabular style={{ color: getPitchTextColor(cents) }}>
-        {`${formatCents(cents)}¢`}
+        {formatCentsWithUnit(cents)}
       </AppText>
     </Touchable>
   );

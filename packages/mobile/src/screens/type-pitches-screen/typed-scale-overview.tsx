@@ -14,7 +14,7 @@ import { AppText } from '../../components/app-text';
 import { PITCH_INPUT_PROPS } from '../../components/pitch-input-props';
 import { PreviewButton } from '../../components/preview-button';
 import { TextField } from '../../components/text-field';
-import { formatCents } from '../../formatting/numbers';
+import { formatCentsWithUnit } from '../../formatting/numbers';
 import { formatPitchTextError } from '../../formatting/pitch-text-error';
 import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
 
@@ -50,7 +50,7 @@ export function TypedScaleOverview({
           label={t('period')}
           accessibilityHint={t('periodHint')}
           value={periodText}
-          suffix={hasPeriodError ? undefined : `${formatCents(period.cents)}¢`}
+          suffix={hasPeriodError ? undefined : formatCentsWithUnit(period.cents)}
           errorMessage={hasPeriodError ? formatPitchTextError(period) : null}
           returnKeyType="done"
           onChangeText={onChangePeriodText}
