@@ -1,5 +1,4 @@
 import '@expo/metro-runtime';
-import '@kleisma/mobile/global.css';
 import './preview.css';
 
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';

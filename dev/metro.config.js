@@ -5,7 +5,7 @@ const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 
 module.exports = withNativeWind(config, {
-  input: require.resolve('@kleisma/mobile/global.css'),
+  input: require.resolve('./preview.css'),
   inlineRem: 16,
   disableTypeScriptGeneration: true,
 });

@@ -1,3 +1,6 @@
+/* Without Tailwind's base layer, whose rules match every element and slow each restyle. */
+@tailwind utilities;
+
 #root {
   background: #1c1c20;
   color-scheme: dark;
