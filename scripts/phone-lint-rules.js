@@ -31,6 +31,11 @@ const RESTRICTED_SYNTAX = [
     message: 'This component ignores this aria prop on the phone. Set it on an enclosing View.',
   },
   {
+    selector:
+      "JSXOpeningElement:not(:has(JSXAttribute[name.name='collapsable'])) > JSXAttribute[name.name='onAccessibilityEscape']",
+    message: 'View flattening moves the children out of this view. Set collapsable={false}.',
+  },
+  {
     selector: createClassSelector(/(^| )(fixed|sticky|grid|blur|\w+-nums)( |$)/),
     message: 'NativeWind compiles this class to no style on the phone.',
   },

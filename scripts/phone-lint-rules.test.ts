@@ -17,6 +17,7 @@ test.each([
   ['<Text style={{ fontWeight: 700 }} />', 'loaded font'],
   ['<Slider aria-label={label} />', 'aria prop'],
   ['<AppText aria-live="polite" />', 'aria prop'],
+  ['<View onAccessibilityEscape={onClose} />', 'collapsable'],
   ['<Text className="p-1 tabular-nums" />', 'no style'],
   ['<View className={`active:scale-95 ${className}`} />', 'remounts'],
   ['<View className="grow basis-[57px]" />', 'flex-basis'],
@@ -30,6 +31,7 @@ test.each([
 });
 
 test.each([
+  '<View collapsable={false} onAccessibilityEscape={onClose} />',
   '<View aria-live="polite" className="grow basis-[16%]" />',
   '<View className="max-w-[420px]"><View style={{ aspectRatio: 2 }} /></View>',
 ])('%s is accepted', (code) => {
