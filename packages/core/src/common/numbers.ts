@@ -4,6 +4,8 @@ export interface NumberRange {
   readonly max: number;
 }
 
+export const PERCENT_RANGE = { min: 0, max: 100 } as const;
+
 export function clampToRange(value: number, range: NumberRange): number {
   'worklet';
   return Math.min(range.max, Math.max(range.min, value));

@@ -1,6 +1,7 @@
 import {
   convertFractionToFxValue,
   convertFxValueToFraction,
+  PERCENT_RANGE,
   type FxPadId,
   type FxParameter,
 } from '@kleisma/core';
@@ -15,7 +16,6 @@ import { formatFxValue } from './format-fx-value';
 import { useDebouncedFx } from './use-debounced-fx';
 import { useUpdateFx } from './use-fx';
 
-const PERCENT_RANGE = { min: 0, max: 100 };
 const ADJUSTMENT_FRACTION = 0.05;
 
 interface PadAxisProps {

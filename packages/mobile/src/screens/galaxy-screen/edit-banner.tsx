@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/banner';
+import { useReplaceDraft } from '../../hooks/use-replace-draft';
 import { useStudio } from '../../hooks/use-studio';
-import { useReplaceDraft } from './use-replace-draft';
 
 /** Names the scale that the draft was loaded from. Its action returns to an empty new scale. */
 export function EditBanner(): ReactElement | null {

@@ -4,11 +4,13 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/app-text';
 import { formatIntervalName } from '../../formatting/interval-name';
-import { formatCents, formatRatio } from '../../formatting/numbers';
+import { formatCentsWithUnit, formatRatio } from '../../formatting/numbers';
 
 /** The ratio, cents and name of the last touched dot. Touches pass through it to the canvas. */
 export function IntervalReadout({ degree }: { degree: Degree }): ReactElement {
-  const title = [formatRatio(degree), `${formatCents(degree.cents)}¢`].filter(Boolean).join(' · ');
+  const title = [formatRatio(degree), formatCentsWithUnit(degree.cents)]
+    .filter(Boolean)
+    .join(' · ');
   const name = formatIntervalName(degree);
   return (
     <View style={{ pointerEvents: 'none' }} className="absolute left-2 right-24 top-2 items-start">

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Choice } from '../../dialogs/choice-dialog';
 import { useDialogs } from '../../dialogs/use-dialogs';
+import { useEditInGalaxy } from '../../hooks/use-edit-in-galaxy';
 import { useLibraryNavigation } from '../../navigation/use-library-navigation';
 import { TAB_ICONS } from '../../theme/tab-icons';
-import { useEditInGalaxy } from '../galaxy-screen/use-edit-in-galaxy';
 import { useExportTuningFile } from '../tuning-files/use-export-tuning-file';
 import { useScaleActions } from './use-scale-actions';
 

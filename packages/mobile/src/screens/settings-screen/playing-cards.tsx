@@ -1,3 +1,4 @@
+import { PERCENT_RANGE } from '@kleisma/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,8 +8,6 @@ import { SliderRow } from '../../components/slider-row';
 import { Switch } from '../../components/switch';
 import { useHaptic } from '../../hooks/use-haptic';
 import { useSetting, useUpdateSettings } from '../../hooks/use-studio';
-
-const PERCENT_RANGE = { min: 0, max: 100 };
 
 export function VolumeCard(): ReactElement {
   const { t } = useTranslation('settings');

@@ -1,7 +1,6 @@
 import {
-  createUserScale,
+  createUnsavedScale,
   DEGREE_COUNT_RANGE,
-  pickScalePitches,
   type Draft,
   type PitchContext,
 } from '@kleisma/core';
@@ -19,8 +18,7 @@ const PREVIEW_ID = 'galaxy-draft';
 
 /** The draft previews at its exact cents, as its dots sound. */
 function createDraftContext(draft: Draft, rootHz: number): PitchContext {
-  const content = { ...pickScalePitches(draft), name: '', tradition: null, isFixedTuning: true };
-  return { scale: createUserScale(content, PREVIEW_ID, ''), tuningId: 'ji', rootHz };
+  return { scale: createUnsavedScale(draft, PREVIEW_ID), tuningId: 'ji', rootHz };
 }
 
 interface DraftPreviewButtonProps {

@@ -1,8 +1,8 @@
 import { findDraftSourceScale, hasUnsavedChanges, type Draft } from '@kleisma/core';
 import { useTranslation } from 'react-i18next';
 
-import { useDialogs } from '../../dialogs/use-dialogs';
-import { useStores } from '../../hooks/app-context';
+import { useDialogs } from '../dialogs/use-dialogs';
+import { useStores } from './app-context';
 
 /**
  * Returns a function that replaces the draft, asking first if it has unsaved changes. The function
