@@ -21,3 +21,7 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+::selection {
+  background: #8a8a8a66;
+}
