@@ -62,6 +62,7 @@ test.each([
   ['5/4 3/2', 'severalPitches'],
   ['5/4,3/2', 'severalPitches'],
   ['386, 3', 'severalPitches'],
+  [`3/2 ${'a'.repeat(61)}`, 'labelTooLong'],
   ['99999', 'pitchOutOfRange'],
   ['', 'notAPitch'],
   ['fifth', 'notAPitch'],

@@ -1,5 +1,6 @@
 import { CoreError, type ErrorValues } from '../../common/core-error';
 import { PERIOD_CENTS_RANGE } from '../../common/limits';
+import { MAX_NAME_LENGTH } from '../../common/names';
 import { convertToLatinDigits, isInRange, parseDecimal } from '../../common/numbers';
 import { OCTAVE_CENTS } from '../../tuning/cents';
 import { createCentsDegree, createDegreeFromTerms, hasRatio } from '../degrees';
@@ -16,6 +17,7 @@ const REQUIREMENTS = {
   zeroDivision: 'have a division count above 0',
   frequency: 'be an interval, not a frequency',
   severalPitches: 'hold one pitch',
+  labelTooLong: 'have a label of at most MAX_NAME_LENGTH characters',
   pitchOutOfRange: 'be within PITCH_CENTS_RANGE',
   periodOutOfRange: 'be within PERIOD_CENTS_RANGE',
 };
@@ -71,7 +73,11 @@ function parseLabel(suffix: string, text: string): string | null {
   if (FREQUENCY_UNIT_PATTERN.test(suffix)) throw new PitchTextError('frequency', text);
   const match = LABEL_PATTERN.exec(suffix);
   if (!match) throw new PitchTextError('notAPitch', text);
-  return (match[1] ?? match[2]) || null;
+  const label = match[1] ?? match[2];
+  if (Array.from(label).length > MAX_NAME_LENGTH) {
+    throw new PitchTextError('labelTooLong', text, { maxLength: MAX_NAME_LENGTH });
+  }
+  return label || null;
 }
 
 /** Removes a `!` comment, a trailing list separator and the surrounding whitespace. */
