@@ -54,7 +54,7 @@ export function FieldControls({ camera, viewport }: FieldControlsProps): ReactEl
       <View style={STYLES.row} className="absolute inset-x-4 bottom-2.5 flex-row gap-1.5">
         <Button
           icon="list"
-          label={isNarrowScreen ? String(intervalCount) : intervalCountText}
+          label={isNarrowScreen ? t('shortIntervalCount', { intervalCount }) : intervalCountText}
           aria-label={intervalCountText}
           onPress={() => navigation.navigate('IntervalList', { zoom: zoomLevel })}
           className="shrink"

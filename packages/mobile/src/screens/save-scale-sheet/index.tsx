@@ -39,6 +39,7 @@ export function SaveScaleSheet(): ReactElement {
     <Sheet title={title} header={header} footer={footer}>
       <TextField
         label={t('common:nameLabel')}
+        placeholder={t('save.namePlaceholder')}
         value={values.name}
         errorMessage={errors.name && t(`common:errors.${errors.name}`)}
         autoFocus={!savesInPlace}

@@ -51,6 +51,7 @@ export function ModeCard({ scale }: { scale: Scale }): ReactElement {
           <Stepper
             label={t('mode.label')}
             value={rootIndex}
+            valueText={t('mode.value', { degree: rootIndex })}
             range={{ min: 1, max: scale.degrees.length - 1 }}
             onChange={setRootIndex}
           />

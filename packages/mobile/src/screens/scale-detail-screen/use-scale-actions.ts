@@ -25,7 +25,7 @@ export function useScaleActions(scale: Scale): ScaleActions {
 
   async function renameScale(): Promise<void> {
     const name = await requestName({
-      title: t('common:actions.rename'),
+      title: t('menu.renameTitle'),
       initialName: scale.name,
       usedNameKeys: collectNameKeys(studioStore.getState().userScales.values(), scale.id),
     });
