@@ -60,6 +60,10 @@ const PICKER_DATA = {
   settings: {},
   patterns: [TAQSIM, TRIADS, ...TWO_DEGREE_DATA.patterns],
 };
+const MANY_PATTERNS_DATA = {
+  ...PICKER_DATA,
+  patterns: [...PICKER_DATA.patterns, ...KOTEKAN_DATA.patterns, buildExample('raga', 'Slow alap')],
+};
 
 function tapButtons(...names: (string | RegExp)[]) {
   return async (page: Page) => {
@@ -73,6 +77,11 @@ function openStep(stepNumber: number) {
 
 function openPatternMenu(...itemNames: string[]) {
   return tapButtons(/Change pattern$/, `Actions for ${LONGEST_NAME}`, ...itemNames);
+}
+
+async function openExamplesTab(page: Page) {
+  await openPatternPicker(page);
+  await page.getByRole('radio', { name: 'Examples' }).tap();
 }
 
 /** Steps 3 to 8 all have notes, so a step is sounding when the scene is captured. */
@@ -113,7 +122,12 @@ const SEQUENCER_SCENES: Scene[] = [
   { name: 'step-editor-out-of-range', storedData: REBOUND_DATA, prepareState: openStep(4) },
   { name: 'step-editor-inactive', storedData: REBOUND_DATA, prepareState: openStep(14) },
   { name: 'pattern-picker-first-launch', prepareState: openPatternPicker },
-  { name: 'pattern-picker-full', storedData: PICKER_DATA, prepareState: openPatternPicker },
+  { name: 'pattern-picker-full', storedData: MANY_PATTERNS_DATA, prepareState: openPatternPicker },
+  {
+    name: 'pattern-picker-examples',
+    storedData: MANY_PATTERNS_DATA,
+    prepareState: openExamplesTab,
+  },
   { name: 'pattern-picker-menu', storedData: PICKER_DATA, prepareState: openPatternMenu() },
   {
     name: 'pattern-picker-rename',

@@ -118,3 +118,12 @@ test('each use of an example makes a new copy', async () => {
 
   expect(screen.getByLabelText('Pure triads 2. Change pattern')).toBeOnTheScreen();
 });
+
+test('the examples have their own tab when there are many patterns', async () => {
+  await renderPicker(buildPatterns(4));
+
+  await pressControl('radio', 'Examples');
+  await pressControl('button', 'Pure triads, Just major');
+
+  expect(screen.getByLabelText('Pure triads. Change pattern')).toBeOnTheScreen();
+});

@@ -101,7 +101,7 @@ export function usePatternActions(): PatternActions {
     const action = await requestChoice({
       title: pattern.name,
       choices: [
-        { value: 'rename', icon: 'edit-3', label: t('common:actions.rename') },
+        { value: 'rename', icon: 'edit-2', label: t('common:actions.rename') },
         { value: 'duplicate', icon: 'copy', label: t('common:actions.duplicate') },
         {
           value: 'delete',
