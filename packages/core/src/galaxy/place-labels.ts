@@ -17,6 +17,7 @@ export interface PlacedLabel {
   /** From the centre of the dot to the top-left corner of the text, in screen points. */
   left: number;
   top: number;
+  width: number;
 }
 
 interface LabelOptions {
@@ -61,7 +62,12 @@ function placeLabel(
     const box = { anchorX, anchorY, offsetX, offsetY, halfWidth, halfHeight };
     if (boxIndex.hasCollision(box)) continue;
     boxIndex.addBox(box);
-    return { text: label.text, left: offsetX - label.width / 2, top: offsetY - halfHeight };
+    return {
+      text: label.text,
+      left: offsetX - label.width / 2,
+      top: offsetY - halfHeight,
+      width: label.width,
+    };
   }
   return null;
 }

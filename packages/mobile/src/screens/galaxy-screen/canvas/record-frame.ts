@@ -42,12 +42,14 @@ interface FrameState {
 
 function drawLabels(canvas: SkCanvas, scene: GalaxyScene, screenDots: readonly ScreenDot[]): void {
   'worklet';
-  const { font, labels } = scene;
+  const { font, labels, viewport } = scene;
   const baselineOffset = font.getSize() * BASELINE_FRACTION;
   for (const { x, y, dot, dotIndex } of screenDots) {
     const label = labels[dotIndex];
     if (label === null) continue;
     const left = x + label.left;
+    // A label cut by the screen edge would read as another pitch: 617.5 as 17.5.
+    if (left < 0 || left + label.width > viewport.width) continue;
     const baseline = y + label.top + baselineOffset;
     const paint = dot.isSelected ? SELECTED_LABEL_PAINT : LABEL_PAINT;
     if (dot.isSelected) canvas.drawText(label.text, left, baseline, LABEL_OUTLINE_PAINT, font);

@@ -59,6 +59,11 @@ export function DegreeChipList({ draft, onPlay }: DegreeChipListProps): ReactEle
       className="flex-1"
       contentContainerClassName="items-center gap-1.5 pl-4 pr-1.5"
     >
+      {!isSamePitch(draft.periodCents, OCTAVE_CENTS) && (
+        <AppText size="caption" color="detailText" className="pr-1.5">
+          {t('tray.period', { period: formatPitch(getPeriodDegree(draft)) })}
+        </AppText>
+      )}
       {draft.degrees.map((degree) => (
         <DegreeChip
           key={degree.cents}
@@ -71,11 +76,6 @@ export function DegreeChipList({ draft, onPlay }: DegreeChipListProps): ReactEle
       {draft.degrees.length === 1 && (
         <AppText size="detail" color="detailText" className="px-1.5">
           {t('tray.empty')}
-        </AppText>
-      )}
-      {!isSamePitch(draft.periodCents, OCTAVE_CENTS) && (
-        <AppText size="detail" color="detailText" className="px-1.5">
-          {t('tray.period', { period: formatPitch(getPeriodDegree(draft)) })}
         </AppText>
       )}
     </ScrollView>
