@@ -35,7 +35,7 @@ export function Banner({
       className="min-h-[46px] flex-row items-center gap-2.5 border-b border-divider bg-panelBackground py-1 pl-4 pr-2"
     >
       <Icon name={icon} size={16} color={iconColor} />
-      <AppText size="detail" numberOfLines={maxLineCount} className="flex-1">
+      <AppText size="detail" numberOfLines={maxLineCount} className="flex-1 py-1">
         {message}
       </AppText>
       {action && <Button label={action.label} onPress={action.onPress} />}

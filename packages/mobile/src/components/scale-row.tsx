@@ -32,7 +32,7 @@ export const ScaleRow = memo(function ScaleRow({
 
   return (
     <View
-      className={`flex-row items-center border-b border-divider pr-4 ${isActive ? 'bg-panelBackground' : 'bg-transparent'}`}
+      className={`grow flex-row items-center border-b border-divider pr-4 ${isActive ? 'bg-panelBackground' : 'bg-transparent'}`}
     >
       <Touchable
         aria-label={t(isActive ? 'row.activeLabel' : 'row.label', { name: scale.name, summary })}
@@ -42,7 +42,7 @@ export const ScaleRow = memo(function ScaleRow({
         <PitchCircle pitches={scale} size={44} />
         <View className="flex-1">
           <View className="flex-row items-center gap-1.5">
-            <AppText weight="medium" numberOfLines={1} className="shrink">
+            <AppText weight="medium" numberOfLines={2} className="shrink">
               {scale.name}
             </AppText>
             {isActive && <Icon name="check-circle" size={14} color="accent" />}

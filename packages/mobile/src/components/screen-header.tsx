@@ -13,7 +13,7 @@ interface ScreenHeaderProps {
 /** The back button and title of a screen pushed onto the Library stack. */
 export function ScreenHeader({ title, children }: ScreenHeaderProps): ReactElement {
   return (
-    <View className="flex-row items-center gap-3 px-4 py-2.5">
+    <View className="w-full max-w-[640px] flex-row items-center gap-3 self-center px-4 py-2.5">
       <BackButton />
       <AppText role="heading" size="heading" weight="display" numberOfLines={1} className="flex-1">
         {title}

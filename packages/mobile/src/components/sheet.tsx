@@ -21,6 +21,7 @@ const SLIDE_TIMING = { duration: TRANSITION_MS, easing: Easing.out(Easing.cubic)
 const STYLES = StyleSheet.create({
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: { alignSelf: 'center', flexShrink: 1, maxWidth: 560, width: '100%' },
+  listPanel: { height: '88%', maxHeight: 780 },
 });
 
 interface SheetProps {
@@ -82,7 +83,7 @@ export function Sheet({
         keyboardVerticalOffset={-insets.bottom}
         style={[STYLES.container, { paddingTop: insets.top + 16 }]}
       >
-        <Animated.View style={[STYLES.panel, layout === 'list' && { height: '88%' }, offsetStyle]}>
+        <Animated.View style={[STYLES.panel, layout === 'list' && STYLES.listPanel, offsetStyle]}>
           <View
             role="dialog"
             aria-label={title}

@@ -11,6 +11,7 @@ import { PitchCircle } from '../components/pitch-circle';
 import { Touchable } from '../components/touchable';
 import { formatCents } from '../formatting/numbers';
 import { formatTuningName } from '../formatting/tuning-name';
+import { useIsNarrowScreen } from '../hooks/use-is-narrow-screen';
 import { useActivePitchContext } from '../hooks/use-pitch-context';
 import { useSetting } from '../hooks/use-studio';
 import { PlayButton } from './play-button';
@@ -19,12 +20,16 @@ export const AppHeader = memo(function AppHeader(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const isNarrowScreen = useIsNarrowScreen();
   const { scale, tuningId } = useActivePitchContext();
   const tuningMode = useSetting('tuningMode');
 
   const errorCents = getMaxSnapErrorCents(scale, tuningId);
   const isErrorReported = errorCents >= MIN_REPORTED_ERROR_CENTS;
-  const summary = t(isErrorReported ? 'header.summaryWithError' : 'header.summary', {
+  const errorSummaryKey = isNarrowScreen
+    ? 'header.shortSummaryWithError'
+    : 'header.summaryWithError';
+  const summary = t(isErrorReported ? errorSummaryKey : 'header.summary', {
     tuningName: formatTuningName(tuningId, scale),
     mode: t(`header.${tuningMode}`),
     cents: formatCents(errorCents),
@@ -53,7 +58,7 @@ export const AppHeader = memo(function AppHeader(): ReactElement {
             {scale.name}
           </AppText>
           <View className="flex-row items-center gap-1">
-            <AppText size="detail" color="detailText" numberOfLines={1} className="shrink">
+            <AppText size="detail" color="detailText" className="shrink">
               {summary}
             </AppText>
             <Icon name="chevron-down" size={14} color="detailText" />

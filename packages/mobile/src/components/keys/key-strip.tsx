@@ -3,30 +3,34 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsTabletScreen } from '../../hooks/use-is-tablet-screen';
 import { useLayoutSize } from '../../hooks/use-layout-size';
 import { useLiveNotes } from '../../hooks/use-live-notes';
 import { IconButton } from '../icon-button';
 import { PlayableKeys } from './playable-keys';
 
-const STRIP_HEIGHT = 64;
-/** Leaves room for the two page buttons on a 320 pt screen. */
-const MAX_PAGE_KEY_COUNT = 6;
+/** `maxPageKeyCount` leaves room for the two page buttons. */
+const PHONE_METRICS = { height: 64, maxKeyCount: 8, maxPageKeyCount: 6 };
+const TABLET_METRICS = { height: 148, maxKeyCount: 13, maxPageKeyCount: 12 };
 
 /** One row of playable keys for any scale. A scale that needs more rows is shown page by page. */
 export function KeyStrip({ context }: { context: PitchContext }): ReactElement {
   const { t } = useTranslation('keyboard');
   const liveNotes = useLiveNotes(context);
+  const { height, maxKeyCount, maxPageKeyCount } = useIsTabletScreen()
+    ? TABLET_METRICS
+    : PHONE_METRICS;
   const [size, handleLayout] = useLayoutSize();
   const [requestedPageIndex, setRequestedPageIndex] = useState(0);
 
   const degreeCount = context.scale.degrees.length;
-  const isPaged = listKeyRows(degreeCount, [0]).length > 1;
-  const pages = listKeyRows(degreeCount, [0], isPaged ? MAX_PAGE_KEY_COUNT : degreeCount);
+  const isPaged = degreeCount > maxKeyCount;
+  const pages = listKeyRows(degreeCount, [0], isPaged ? maxPageKeyCount : degreeCount);
   const pageIndex = Math.min(requestedPageIndex, pages.length - 1);
   const grid = size && {
     rows: [pages[pageIndex]],
     keyWidth: size.width / pages[0].keyCount,
-    rowHeight: STRIP_HEIGHT,
+    rowHeight: height,
     bandGap: 0,
   };
 
@@ -40,7 +44,7 @@ export function KeyStrip({ context }: { context: PitchContext }): ReactElement {
           onPress={() => setRequestedPageIndex(pageIndex - 1)}
         />
       )}
-      <View onLayout={handleLayout} className="flex-1" style={{ height: STRIP_HEIGHT }}>
+      <View onLayout={handleLayout} className="flex-1" style={{ height }}>
         {grid && <PlayableKeys context={context} grid={grid} liveNotes={liveNotes} />}
       </View>
       {isPaged && (

@@ -9,6 +9,7 @@ const KEY_BOTTOM_OPACITY = 0.22;
 const MIN_TALL_CELL_HEIGHT = 92;
 const MIN_REGULAR_CELL_HEIGHT = 46;
 const MIN_REGULAR_CELL_WIDTH = 42;
+const MIN_LARGE_CELL_SIZE = { width: 90, height: 180 };
 /** A cell of this width fits four-digit cents at the largest text scale. */
 const MIN_SCALABLE_CELL_WIDTH = 52;
 
@@ -56,6 +57,13 @@ function createKeyStyles(metrics: KeyMetrics): KeyStyles {
   });
 }
 
+const LARGE_STYLES = createKeyStyles({
+  degreeFontSize: 26,
+  captionFontSize: 15,
+  barHeight: 4,
+  spacing: 12,
+  borderRadius: RADII.key,
+});
 const TALL_STYLES = createKeyStyles({
   degreeFontSize: 18,
   captionFontSize: 11,
@@ -92,6 +100,9 @@ export function getKeyVariant(
   const maxFontScale = isTall && cellWidth >= MIN_SCALABLE_CELL_WIDTH ? MAX_FONT_SCALE : 1;
   if (cellWidth < MIN_REGULAR_CELL_WIDTH || cellHeight < MIN_REGULAR_CELL_HEIGHT) {
     return { styles: COMPACT_STYLES, isTall, maxFontScale };
+  }
+  if (cellWidth >= MIN_LARGE_CELL_SIZE.width && cellHeight >= MIN_LARGE_CELL_SIZE.height) {
+    return { styles: LARGE_STYLES, isTall, maxFontScale };
   }
   return { styles: isTall ? TALL_STYLES : REGULAR_STYLES, isTall, maxFontScale };
 }

@@ -9,6 +9,9 @@ import { getPitchColor } from '../../theme/pitch-color';
 import { getActivationProps } from '../accessibility-props';
 import { getKeySurfaceStyle, getKeyVariant, STATE_STYLES } from './key-styles';
 
+/** In a narrower cell, four-digit cents with a decimal run into the next key's. */
+const MIN_DECIMAL_CELL_WIDTH = 35;
+
 interface PitchKeyProps {
   scaleKey: ScaleKey;
   isPlayable: boolean;
@@ -61,7 +64,9 @@ export function PitchKey({
         {noteName !== null && !isTall && <Text style={captionStyle}> {noteName}</Text>}
       </Text>
       <Text maxFontSizeMultiplier={maxFontScale} numberOfLines={1} style={captionStyle}>
-        {formatCents(cents)}
+        {cellWidth < MIN_DECIMAL_CELL_WIDTH && cents >= 1000
+          ? Math.round(cents)
+          : formatCents(cents)}
       </Text>
       <View style={[styles.colorBar, { backgroundColor: getPitchColor(cents) }]} />
     </View>

@@ -35,8 +35,8 @@ export function GeneratorControl({ value, onChange }: ControlProps<MosGenerator>
         </View>
         <Touchable
           aria-label={t(`mos.useUnit.${otherUnit}`)}
-          hitSlop={{ top: 22, bottom: 4, left: 12, right: 12 }}
-          className="flex-row items-center gap-1.5"
+          hitSlop={{ top: 8, bottom: 4, left: 12, right: 12 }}
+          className="min-h-[32px] flex-row items-center gap-1.5"
           onPress={switchUnit}
           {...helpProps}
         >

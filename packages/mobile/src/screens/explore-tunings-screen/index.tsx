@@ -18,6 +18,7 @@ import { ManualTuningNotice } from '../../components/manual-tuning-notice';
 import { SegmentedControl } from '../../components/segmented-control';
 import { useHaptic } from '../../hooks/use-haptic';
 import { useIsKeyboardVisible } from '../../hooks/use-is-keyboard-visible';
+import { useIsTabletScreen } from '../../hooks/use-is-tablet-screen';
 import { useLayoutSize } from '../../hooks/use-layout-size';
 import { useUnsavedScaleContext } from '../../hooks/use-unsaved-scale-context';
 import { describeTuning } from './describe-tuning';
@@ -34,6 +35,7 @@ export function ExploreTuningsScreen({ route }: ExploreTuningsScreenProps): Reac
   const { t } = useTranslation('explore');
   const triggerHaptic = useHaptic();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isTabletScreen = useIsTabletScreen();
   const [screenSize, handleLayout] = useLayoutSize();
   const [settings, setSettings] = useState({ ...DEFAULT_GENERATOR_SETTINGS, ...route.params });
   const pitches = useMemo(() => generatePitches(settings), [settings]);
@@ -53,7 +55,10 @@ export function ExploreTuningsScreen({ route }: ExploreTuningsScreenProps): Reac
   }
 
   return (
-    <View className="w-full max-w-[640px] flex-1 self-center" onLayout={handleLayout}>
+    <View
+      className={`w-full max-w-[640px] flex-1 self-center ${isTabletScreen ? 'gap-2 pb-2 pt-4' : ''}`}
+      onLayout={handleLayout}
+    >
       {screenSize && (
         <TuningOverview
           context={context}
@@ -75,7 +80,10 @@ export function ExploreTuningsScreen({ route }: ExploreTuningsScreenProps): Reac
           />
         </>
       )}
-      <FormScrollView key={settings.familyId} className="gap-2.5 pb-3 pt-2">
+      <FormScrollView
+        key={settings.familyId}
+        className={`pb-3 pt-2 ${isTabletScreen ? 'gap-5' : 'gap-2.5'}`}
+      >
         <FamilyControls settings={settings} isCompact={isCompact} onChange={changeSettings} />
       </FormScrollView>
       {!isKeyboardVisible && (

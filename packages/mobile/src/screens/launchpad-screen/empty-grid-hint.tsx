@@ -12,10 +12,10 @@ export function EmptyGridHint({ left }: { left: number }): ReactElement | null {
   if (hasNotes) return null;
   return (
     <View
-      className="absolute bottom-0 right-0 top-0 items-center justify-center px-2"
+      className="absolute bottom-0 right-0 top-0 items-center justify-center px-1"
       style={{ left, pointerEvents: 'none' }}
     >
-      <View className="rounded-card border border-track bg-barBackground px-4 py-2.5">
+      <View className="rounded-card border border-track bg-barBackground px-3 py-2.5">
         <AppText weight="medium" className="text-center">
           {t('emptyHint.cells')}
         </AppText>

@@ -7,12 +7,14 @@ import { PatternToolbar } from '../../components/pattern/pattern-toolbar';
 import { PatternToolsButton } from '../../components/pattern/pattern-tools-button';
 import { RebindNotice } from '../../components/pattern/rebind-notice';
 import { TempoRow } from '../../components/pattern/tempo-row';
+import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
 import { useLayoutSize } from '../../hooks/use-layout-size';
 import { ColumnCountPicker } from './column-count-picker';
 import { ScrollingGrid } from './scrolling-grid';
 
 export function LaunchpadScreen(): ReactElement {
   const [gridSize, handleGridLayout] = useLayoutSize();
+  const isNarrowScreen = useIsNarrowScreen();
   const [isFxOpen, setIsFxOpen] = useState(false);
   return (
     <View className="flex-1">
@@ -28,7 +30,7 @@ export function LaunchpadScreen(): ReactElement {
         <FxDrawer placement="inline" onClose={() => setIsFxOpen(false)} />
       ) : (
         <View className="flex-row items-center gap-3 px-4 pb-1.5">
-          <TempoRow className="flex-1" />
+          <TempoRow isLabelShown={!isNarrowScreen} className="flex-1" />
           <FxButton onPress={() => setIsFxOpen(true)} />
         </View>
       )}

@@ -5,6 +5,7 @@ import { useCallback, useEffect, useRef, useState, type ReactElement } from 'rea
 import { Keyboard } from 'react-native';
 
 import { ScaleRow } from '../../components/scale-row';
+import { useIsTabletScreen } from '../../hooks/use-is-tablet-screen';
 import { useLibraryNavigation } from '../../navigation/use-library-navigation';
 
 /** Without this, FlashList would scroll past a row that is added at the top. */
@@ -26,6 +27,7 @@ export function ScaleList({
   header,
 }: ScaleListProps): ReactElement {
   const navigation = useLibraryNavigation();
+  const columnCount = useIsTabletScreen() ? 2 : 1;
   const listRef = useRef<FlashListRef<Scale>>(null);
   const shownFilterKey = useRef(filterKey);
   useScrollToTop(listRef);
@@ -52,6 +54,7 @@ export function ScaleList({
     <FlashList
       ref={listRef}
       data={scales}
+      numColumns={columnCount}
       renderItem={renderRow}
       keyExtractor={(scale) => scale.id}
       ListHeaderComponent={header}

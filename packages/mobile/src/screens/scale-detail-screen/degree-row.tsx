@@ -31,6 +31,9 @@ export const COLUMN_CLASSES = {
   note: 'w-[24%]',
 };
 
+/** A longer ratio would wrap inside a number in the cents column, so it gets its own line. */
+const MAX_COLUMN_RATIO_LENGTH = 9;
+
 interface TableCellProps {
   column: keyof typeof COLUMN_CLASSES;
   text: string | null;
@@ -74,6 +77,8 @@ export const DegreeRow = memo(function DegreeRow({
   const isShifted = Math.abs(shiftCents) >= MIN_REPORTED_ERROR_CENTS;
   const stepText =
     rowIndex === 0 ? null : formatCents(soundingCents - getSoundingCents(context, rowIndex - 1));
+  const ratioText = formatRatio(degree);
+  const isRatioLong = ratioText !== null && ratioText.length > MAX_COLUMN_RATIO_LENGTH;
   const frequencyHz = transposeFrequencyHz(context.rootHz, soundingCents);
   const { pitchClassName, offsetCents } = getNearestNote(frequencyHz);
   const noteText =
@@ -90,34 +95,49 @@ export const DegreeRow = memo(function DegreeRow({
         note: noteText,
       })}
       onPress={() => auditionNote(frequencyHz)}
-      className="-mx-2 min-h-[44px] flex-row items-start rounded-cell px-2 py-1.5"
+      className="-mx-2 min-h-[44px] rounded-cell px-2 py-1.5"
       style={{ backgroundColor: getPitchColor(soundingCents, isLit ? RESTING_PITCH_OPACITY : 0) }}
     >
-      <View className={COLUMN_CLASSES.degree}>
-        <View className="flex-row items-center gap-2">
-          <PitchDot cents={soundingCents} size={10} />
-          <AppText size={isPeriod ? 'detail' : 'body'} weight="semibold">
-            {isPeriod ? t('table.period') : rowIndex}
-          </AppText>
+      <View className="flex-row items-start">
+        <View className={COLUMN_CLASSES.degree}>
+          <View className="flex-row items-center gap-2">
+            <PitchDot cents={soundingCents} size={10} />
+            <AppText size={isPeriod ? 'detail' : 'body'} weight="semibold">
+              {isPeriod ? t('table.period') : rowIndex}
+            </AppText>
+          </View>
+          {degree.label !== null && (
+            <AppText size="caption" color="detailText" numberOfLines={2}>
+              {degree.label}
+            </AppText>
+          )}
         </View>
-        {degree.label !== null && (
-          <AppText size="caption" color="detailText" numberOfLines={2}>
-            {degree.label}
-          </AppText>
-        )}
+        <TableCell
+          column="cents"
+          text={formatCents(degree.cents)}
+          caption={isRatioLong ? null : ratioText}
+        />
+        <TableCell
+          column="sounding"
+          text={formatCents(soundingCents)}
+          caption={isShifted ? formatSignedNumber(shiftCents, 1) : null}
+        />
+        <TableCell column="step" text={stepText} />
+        <TableCell
+          column="note"
+          text={noteText}
+          caption={t('table.frequency', { frequency: formatFrequencyHz(frequencyHz) })}
+        />
       </View>
-      <TableCell column="cents" text={formatCents(degree.cents)} caption={formatRatio(degree)} />
-      <TableCell
-        column="sounding"
-        text={formatCents(soundingCents)}
-        caption={isShifted ? formatSignedNumber(shiftCents, 1) : null}
-      />
-      <TableCell column="step" text={stepText} />
-      <TableCell
-        column="note"
-        text={noteText}
-        caption={t('table.frequency', { frequency: formatFrequencyHz(frequencyHz) })}
-      />
+      {isRatioLong && (
+        <AppText
+          size="caption"
+          color="detailText"
+          className="min-w-[37%] self-start pb-2 text-right"
+        >
+          {ratioText}
+        </AppText>
+      )}
     </Touchable>
   );
 });

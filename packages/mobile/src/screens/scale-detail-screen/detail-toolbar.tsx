@@ -20,15 +20,17 @@ export function DetailToolbar({ context, isOpaque }: DetailToolbarProps): ReactE
 
   return (
     <View
-      className={`absolute inset-x-0 top-0 z-10 flex-row items-center justify-between gap-3 px-4 py-2.5 ${isOpaque ? 'bg-screenBackground' : 'bg-transparent'}`}
+      className={`absolute inset-x-0 top-0 z-10 ${isOpaque ? 'bg-screenBackground' : 'bg-transparent'}`}
     >
-      <BackButton />
-      {isOpaque && (
-        <AppText aria-hidden weight="semibold" numberOfLines={1} className="shrink">
-          {context.scale.name}
-        </AppText>
-      )}
-      <IconButton icon="more-horizontal" label={t('menu.open')} onPress={showScaleMenu} />
+      <View className="w-full max-w-[640px] flex-row items-center justify-between gap-3 self-center px-4 py-2.5">
+        <BackButton />
+        {isOpaque && (
+          <AppText aria-hidden weight="semibold" numberOfLines={1} className="shrink">
+            {context.scale.name}
+          </AppText>
+        )}
+        <IconButton icon="more-horizontal" label={t('menu.open')} onPress={showScaleMenu} />
+      </View>
     </View>
   );
 }

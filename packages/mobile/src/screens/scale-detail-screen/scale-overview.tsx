@@ -7,6 +7,7 @@ import { AppText } from '../../components/app-text';
 import { PitchCircle } from '../../components/pitch-circle';
 import { PreviewButton } from '../../components/preview-button';
 import { formatPeriod, formatScaleSummary } from '../../formatting/scale-summary';
+import { useIsTabletScreen } from '../../hooks/use-is-tablet-screen';
 import { usePreviewDegreeIndex } from '../../hooks/use-scale-preview';
 import { useSetting, useUpdateSettings } from '../../hooks/use-studio';
 
@@ -15,6 +16,7 @@ const MAX_TITLE_LENGTH = 30;
 
 export function ScaleOverview({ context }: { context: PitchContext }): ReactElement {
   const { scale } = context;
+  const circleSize = useIsTabletScreen() ? 260 : 180;
   const litDegreeIndex = usePreviewDegreeIndex(context);
   const isActive = useSetting('activeScaleId') === scale.id;
   const updateSettings = useUpdateSettings();
@@ -23,7 +25,7 @@ export function ScaleOverview({ context }: { context: PitchContext }): ReactElem
 
   return (
     <View className="items-center gap-1">
-      <PitchCircle pitches={scale} size={180} litDegreeIndex={litDegreeIndex} />
+      <PitchCircle pitches={scale} size={circleSize} litDegreeIndex={litDegreeIndex} />
       <AppText
         role="heading"
         size={scale.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}

@@ -10,6 +10,7 @@ import { FxBar } from '../../components/fx-drawer/fx-bar';
 import { PatternToolbar } from '../../components/pattern/pattern-toolbar';
 import { RebindNotice } from '../../components/pattern/rebind-notice';
 import { TempoRow } from '../../components/pattern/tempo-row';
+import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
 import { usePlayhead } from '../../hooks/use-playhead';
 import { ModePicker } from './mode-picker';
 import { StepGrid } from './step-grid';
@@ -19,6 +20,7 @@ import { StepSettingsRow } from './step-settings-row';
 export function SequencerScreen(): ReactElement {
   const { t } = useTranslation('patterns');
   const navigation = useNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
   const playhead = usePlayhead(getPatternStepIndex);
   const [isFxOpen, setIsFxOpen] = useState(false);
   return (
@@ -26,7 +28,7 @@ export function SequencerScreen(): ReactElement {
       <RebindNotice />
       <PatternToolbar>
         <Button
-          icon="share"
+          icon={isNarrowScreen ? undefined : 'share'}
           label={t('exportMidi')}
           onPress={() => navigation.navigate('Export')}
         />

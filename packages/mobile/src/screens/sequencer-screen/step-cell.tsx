@@ -56,6 +56,7 @@ export const StepCell = memo(function StepCell({
       <StepFace
         stepNumber={stepNumber}
         step={step}
+        cents={cents}
         appearance={getRestingAppearance(cents, isActive)}
       />
       <Animated.View
@@ -63,7 +64,12 @@ export const StepCell = memo(function StepCell({
         testID="sounding-step"
         style={[STYLES.soundingFace, soundingStyle]}
       >
-        <StepFace stepNumber={stepNumber} step={step} appearance={getSoundingAppearance(cents)} />
+        <StepFace
+          stepNumber={stepNumber}
+          step={step}
+          cents={cents}
+          appearance={getSoundingAppearance(cents)}
+        />
       </Animated.View>
     </Touchable>
   );

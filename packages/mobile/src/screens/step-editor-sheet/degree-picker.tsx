@@ -5,15 +5,19 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useDegreeCents } from '../../hooks/use-degree-cents';
 import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
+import { useIsTabletScreen } from '../../hooks/use-is-tablet-screen';
 import { useLayoutSize } from '../../hooks/use-layout-size';
 import { useActivePitchContext } from '../../hooks/use-pitch-context';
 import { DEGREE_ROW_HEIGHT, DegreeOption } from './degree-option';
 
-const MAX_COLUMN_COUNTS = { narrow: 6, regular: 7 };
+const GRID_LIMITS = {
+  narrow: { maxColumnCount: 6, maxVisibleRowCount: 4.5 },
+  regular: { maxColumnCount: 7, maxVisibleRowCount: 4.5 },
+  tablet: { maxColumnCount: 9, maxVisibleRowCount: 8 },
+};
 
 /** The height of the screen that the rest of the sheet and the app header need. */
 const RESERVED_HEIGHT = 440;
-const MAX_VISIBLE_ROW_COUNT = 4.5;
 
 interface DegreePickerProps {
   /** `null` for a step that is off. */
@@ -30,11 +34,14 @@ export function DegreePicker({ selectedDegree, onSelect }: DegreePickerProps): R
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollOffsetRef = useRef(0);
   const degreeCount = degreeCents.length;
-  const maxColumnCount = MAX_COLUMN_COUNTS[useIsNarrowScreen() ? 'narrow' : 'regular'];
+  const phoneLimits = useIsNarrowScreen() ? GRID_LIMITS.narrow : GRID_LIMITS.regular;
+  const { maxColumnCount, maxVisibleRowCount } = useIsTabletScreen()
+    ? GRID_LIMITS.tablet
+    : phoneLimits;
   const rowCount = Math.ceil(degreeCount / maxColumnCount);
   const columnCount = Math.ceil(degreeCount / rowCount);
   const maxHeight = Math.min(
-    MAX_VISIBLE_ROW_COUNT * DEGREE_ROW_HEIGHT,
+    maxVisibleRowCount * DEGREE_ROW_HEIGHT,
     screenHeight - RESERVED_HEIGHT,
   );
 
