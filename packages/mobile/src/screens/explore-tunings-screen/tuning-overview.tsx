@@ -49,7 +49,7 @@ export function TuningOverview({
         role="heading"
         size={isCompact ? 'heading' : 'title'}
         weight={isCompact ? 'semibold' : 'display'}
-        numberOfLines={1}
+        numberOfLines={isCompact ? 2 : 1}
         adjustsFontSizeToFit
         style={FITTED_TITLE_STYLE}
         className={alignmentClass}
