@@ -1,6 +1,7 @@
 import type { PlaybackCommand, PlaybackEvent, RenderMessage, RenderRequest } from '@kleisma/core';
 import { fromByteArray } from 'base64-js';
 
+import { connectRoom, type Room } from '../src/effects/room';
 import { createRenderServer } from '../src/render/render-server';
 import { createSynth } from '../src/synth';
 
@@ -12,6 +13,23 @@ interface Timeline {
   outputLatencySeconds: number;
   /** An entry without a command is a tick. */
   entries: { time: number; command?: PlaybackCommand }[];
+}
+
+function encodeChannels(buffer: AudioBuffer) {
+  return [0, 1].map((channelIndex) =>
+    fromByteArray(new Uint8Array(buffer.getChannelData(channelIndex).buffer)),
+  );
+}
+
+/** Returns the base64 samples of each channel of `room`'s response to a unit impulse. */
+export async function renderImpulseResponse(room: Room, seconds: number, sampleRateHz: number) {
+  const context = new OfflineAudioContext(2, seconds * sampleRateHz, sampleRateHz);
+  const buffer = context.createBuffer(1, 1, sampleRateHz);
+  buffer.getChannelData(0).fill(1);
+  const impulse = new AudioBufferSourceNode(context, { buffer });
+  connectRoom(impulse, context.destination, room);
+  impulse.start();
+  return encodeChannels(await context.startRendering());
 }
 
 /** Renders the synth offline, and pauses to run each entry at the nearest render quantum. */
@@ -41,10 +59,7 @@ export async function renderTimeline({
   });
   const [buffer] = await Promise.all([context.startRendering(), ...pauses]);
 
-  const channelsBase64 = [0, 1].map((channelIndex) =>
-    fromByteArray(new Uint8Array(buffer.getChannelData(channelIndex).buffer)),
-  );
-  return { events, channelsBase64, idleSeconds: synth.getIdleSeconds() };
+  return { events, channelsBase64: encodeChannels(buffer), idleSeconds: synth.getIdleSeconds() };
 }
 
 /**

@@ -1,4 +1,5 @@
 import { chromium, type Browser, type Page } from '@playwright/test';
+import { toByteArray } from 'base64-js';
 
 import { bundleForBrowser } from '../../../scripts/bundle-for-browser';
 import { getChromiumLaunchOptions } from '../../../scripts/chromium';
@@ -23,4 +24,8 @@ export async function callInBrowser<Name extends keyof typeof BrowserEntry>(
 ) {
   const callText = `browserEntry.${functionName}(...${JSON.stringify(args)})`;
   return JSON.parse(await page.evaluate(`${callText}.then(JSON.stringify)`));
+}
+
+export function decodeChannels(channelsBase64: string[]) {
+  return channelsBase64.map((text) => new Float32Array(toByteArray(text).buffer));
 }

@@ -1,9 +1,8 @@
 import { listIndices, type FxState, type PlaybackCommand, type SoundId } from '@kleisma/core';
-import { toByteArray } from 'base64-js';
 
 import { LIMITER_LATENCY_SECONDS } from '../src/effects/limiter';
 import { TICK_SECONDS } from '../src/page/audio-output';
-import { callInBrowser } from './call-in-browser';
+import { callInBrowser, decodeChannels } from './call-in-browser';
 import { DRY_FX } from './dry-fx';
 
 export const SAMPLE_RATE_HZ = 48_000;
@@ -48,7 +47,7 @@ export async function renderCommands(commands: TimedCommand[], settings: RenderS
     ],
   });
 
-  const channels = channelsBase64.map((text) => new Float32Array(toByteArray(text).buffer));
+  const channels = decodeChannels(channelsBase64);
   const getFrameIndex = (time: number) => Math.round((outputOffsetSeconds + time) * SAMPLE_RATE_HZ);
   return {
     events: events.map((event) => ({ ...event, time: event.time - PRE_ROLL_SECONDS })),

@@ -82,6 +82,28 @@ describe('reverb', () => {
 
     expect(measureLevelDb(difference)).toBeGreaterThan(measureLevelDb(left) - 3);
   });
+
+  test('the late tail of a room continues after its input is disconnected', async () => {
+    const fx = { reverbSize: 0.5, reverbMix: 0.5 };
+    const commands = [...SHORT_NOTE, [0.3, { type: 'setFx', fx: DRY_FX }]];
+
+    const connected = await renderCommands(SHORT_NOTE, { seconds: 2, fx });
+    const disconnected = await renderCommands(commands, { seconds: 2, fx });
+
+    const expectedDb = measureLevelDb(connected.getSamples(1.5));
+    expect(expectedDb).toBeGreaterThan(-90);
+    expect(measureLevelDb(disconnected.getSamples(1.5))).toBeCloseTo(expectedDb, 0);
+  });
+
+  test('a note after a long silence has the same late tail as the first', async () => {
+    const commands = [...SHORT_NOTE, [4, buildNoteOn(440)], [4.1, buildNoteOff()]];
+    const fx = { reverbSize: 0.5, reverbMix: 0.5 };
+
+    const { getSamples } = await renderCommands(commands, { seconds: 6, fx });
+
+    const gainDb = measureLevelDb(getSamples(5.5, 6)) - measureLevelDb(getSamples(1.5, 2));
+    expect(gainDb).toBeCloseTo(0, 0);
+  });
 });
 
 describe('delay', () => {

@@ -1,7 +1,7 @@
 import type { FxState } from '@kleisma/core';
 
 import { getSettlingSeconds, smoothParameter, SMOOTHING_SECONDS } from '../automation';
-import { createImpulseResponse, type Room } from './impulse-response';
+import { connectRoom, type Room } from './room';
 
 /** A small room, a hall and a cathedral, at `reverbSize` 0, 0.5 and 1. */
 const ROOMS: readonly Room[] = [
@@ -21,7 +21,7 @@ interface Reverb {
 interface RoomBranch {
   room: Room;
   send: GainNode;
-  convolver: ConvolverNode;
+  isLoaded: boolean;
   isConnected: boolean;
   /** The time from which `send` is silent; `Infinity` while the room is in use. */
   silenceTime: number;
@@ -58,13 +58,12 @@ export function createReverb(
 
   const branches = ROOMS.map((room): RoomBranch => {
     const send = new GainNode(context, { gain: 0, channelCount: 1, channelCountMode: 'explicit' });
-    const convolver = new ConvolverNode(context, { disableNormalization: true });
-    send.connect(convolver).connect(destination);
-    return { room, send, convolver, isConnected: false, silenceTime: 0 };
+    return { room, send, isLoaded: false, isConnected: false, silenceTime: 0 };
   });
 
-  function loadRoom({ convolver, room }: RoomBranch): void {
-    convolver.buffer ??= createImpulseResponse(context, room);
+  function loadRoom(branch: RoomBranch): void {
+    if (!branch.isLoaded) connectRoom(branch.send, destination, branch.room);
+    branch.isLoaded = true;
   }
 
   function setSendGain(branch: RoomBranch, gain: number): void {
