@@ -34,7 +34,9 @@ export function createSynth(
   masterVolume.connect(context.destination);
   const effects = createEffectsChain(masterVolume, { ...DEFAULT_FX, reverbMix: 0 });
   const allocator = createVoiceAllocator(effects.input);
-  const liveNotes = createLiveNotes(context, allocator);
+  const liveNotes = createLiveNotes(context, allocator, (voiceId) =>
+    emitEvent({ type: 'voiceStolen', voiceId }),
+  );
   const drone = createDrone(context, allocator);
   const sequencePlayer = createPlayer(context, startNotes);
   const previewPlayer = createPlayer(context, startNotes);

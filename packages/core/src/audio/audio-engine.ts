@@ -12,6 +12,8 @@ export type AudioEngineEvent =
   | { type: 'interrupted'; reason: InterruptionReason }
   /** Recovery did not succeed. `restartSynth` tries again. */
   | { type: 'failed' }
+  /** A ninth live note ended the voice `voiceId`, which needs no `noteOff`. */
+  | { type: 'voiceStolen'; voiceId: string }
   /** Transport step `stepIndex`, counted from 0, became audible. */
   | { type: 'step'; stepIndex: number }
   | { type: 'previewNote'; previewId: string; noteIndex: number }

@@ -35,7 +35,7 @@ export type SynthCommand =
 
 export type PlaybackEvent = Extract<
   AudioEngineEvent,
-  { type: 'step' | 'previewNote' | 'previewEnd' }
+  { type: 'voiceStolen' | 'step' | 'previewNote' | 'previewEnd' }
 >;
 
 export type RenderMessage =

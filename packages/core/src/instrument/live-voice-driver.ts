@@ -49,6 +49,13 @@ export class LiveVoiceDriver {
     this.previousFrequencyHz = this.voices.at(-1)?.frequencyHz ?? this.previousFrequencyHz;
   }
 
+  /** Removes a voice that the engine has ended. Returns its note, or `null` for an unknown id. */
+  removeVoice(voiceId: string): HeldNote | null {
+    const removedVoice = this.voices.find((voice) => voice.voiceId === voiceId);
+    this.voices = this.voices.filter((voice) => voice !== removedVoice);
+    return removedVoice?.note ?? null;
+  }
+
   /** Returns whether one note directly follows another that a pointer was holding. */
   private isLegatoChange(notes: readonly HeldNote[]): boolean {
     if (this.voices.length !== 1 || notes.length !== 1) return false;

@@ -11,7 +11,8 @@ type PerformanceOptions = Partial<Pick<LiveNoteOptions, 'glideMs' | 'isHoldOn'>>
 
 /**
  * Returns a stable player for the keys of `context`. Sounding notes follow the root, the tuning and
- * the sound. They end when the scale changes, playback is stopped or the component unmounts.
+ * the sound. They end when the scale changes, playback is stopped, the component unmounts or the
+ * engine steals their voice.
  */
 export function useLiveNotes(
   context: PitchContext,
@@ -33,6 +34,7 @@ export function useLiveNotes(
   );
   // The cleanup runs after each stop and on unmount.
   useEffect(() => liveNotes.releaseAll, [liveNotes, stopCount]);
+  useEffect(() => audioEngine.subscribe(liveNotes.handleEngineEvent), [audioEngine, liveNotes]);
 
   return liveNotes;
 }

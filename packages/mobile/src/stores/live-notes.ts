@@ -1,11 +1,13 @@
 import {
   cancelPointers,
   EMPTY_NOTE_STATE,
+  isKeyPlayable,
   liftPointer,
   listSoundingNotes,
   pressKey,
   releaseNotes,
   slideToKey,
+  type AudioEngineEvent,
   type HeldNote,
   type LiveVoiceDriver,
   type LiveVoiceOptions,
@@ -33,6 +35,8 @@ export interface LiveNotes {
   releaseNotes: (shouldRelease: (note: HeldNote) => boolean) => void;
   releaseAll: () => void;
   setOptions: (options: LiveNoteOptions) => void;
+  /** Releases the notes that the engine is not playing, so that their keys do not stay lit. */
+  handleEngineEvent: (event: AudioEngineEvent) => void;
 }
 
 export function createLiveNotes(
@@ -53,6 +57,15 @@ export function createLiveNotes(
     const soundingNotes = listSoundingNotes(state, getMode());
     driver.syncVoices(soundingNotes, options);
     store.setState({ soundingNotes });
+  }
+
+  function canNoteContinue(note: HeldNote): boolean {
+    return isKeyPlayable(options.context, note.key) && (options.isHoldOn || !note.isLatched);
+  }
+
+  function releaseStolenNote(voiceId: string): void {
+    const stolenNote = driver.removeVoice(voiceId);
+    if (stolenNote) applyState(releaseNotes(state, (note) => note.noteId === stolenNote.noteId));
   }
 
   return {
@@ -78,7 +91,12 @@ export function createLiveNotes(
       const hasGlideToggled = (nextOptions.glideMs === null) !== (options.glideMs === null);
       options = nextOptions;
       if (hasScaleChanged || hasGlideToggled) applyState(EMPTY_NOTE_STATE);
-      else applyState(releaseNotes(state, (note) => note.isLatched && !options.isHoldOn));
+      else applyState(releaseNotes(state, (note) => !canNoteContinue(note)));
+    },
+    handleEngineEvent: (event) => {
+      if (event.type === 'voiceStolen') releaseStolenNote(event.voiceId);
+      // The engine drops every note that starts before `ready`.
+      if (event.type === 'ready') applyState(EMPTY_NOTE_STATE);
     },
   };
 }

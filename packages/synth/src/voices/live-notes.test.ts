@@ -25,6 +25,24 @@ describe('polyphony', () => {
     expect(audibleHz).toEqual(NINE_FREQUENCIES_HZ.slice(1));
   });
 
+  test('a stolen voice is reported by its id', async () => {
+    const { events } = await renderCommands(pressKeys(NINE_FREQUENCIES_HZ), { seconds: 0.3 });
+
+    expect(events).toMatchObject([{ type: 'voiceStolen', voiceId: '300' }]);
+  });
+
+  test('a piano note that a glide retriggers steals no voice', async () => {
+    const commands = [
+      [0, buildNoteOn(220)],
+      ...pressKeys(NINE_FREQUENCIES_HZ.slice(0, 7)),
+      [0.2, buildGlide(230, 30)],
+    ];
+
+    const { events } = await renderCommands(commands, { seconds: 0.3, sound: 'jazzPiano' });
+
+    expect(events).toEqual([]);
+  });
+
   test('a new note leaves a releasing voice to finish', async () => {
     const commands = [
       [0, buildNoteOn(300)],

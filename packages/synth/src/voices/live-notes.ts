@@ -23,20 +23,29 @@ interface LiveNotes {
 }
 
 /** Tracks the notes that the player holds, by the `voiceId` that the app gave each. */
-export function createLiveNotes(context: BaseAudioContext, allocator: VoiceAllocator): LiveNotes {
+export function createLiveNotes(
+  context: BaseAudioContext,
+  allocator: VoiceAllocator,
+  onVoiceStolen: (voiceId: string) => void,
+): LiveNotes {
   const heldNotes = new Map<string, HeldNote>();
 
-  function stealNote(voiceId: string): void {
+  function fadeOutNote(voiceId: string): void {
     heldNotes.get(voiceId)?.voice.fadeOut(context.currentTime);
     heldNotes.delete(voiceId);
   }
 
+  function stealOldestVoice(): void {
+    const [oldestVoiceId] = heldNotes.keys();
+    fadeOutNote(oldestVoiceId);
+    onVoiceStolen(oldestVoiceId);
+  }
+
   function startNote(voiceId: string, sound: Sound, note: Note): void {
-    stealNote(voiceId);
+    fadeOutNote(voiceId);
     const [voice] = allocator.startNotes(sound, [note], context.currentTime);
     if (!voice) return;
-    const [oldestVoiceId] = heldNotes.keys();
-    if (heldNotes.size === MAX_LIVE_NOTE_COUNT) stealNote(oldestVoiceId);
+    if (heldNotes.size === MAX_LIVE_NOTE_COUNT) stealOldestVoice();
     const minReleaseTime = context.currentTime + MIN_NOTE_SECONDS;
     heldNotes.set(voiceId, { voice, sound, velocity: note.velocity, minReleaseTime });
   }

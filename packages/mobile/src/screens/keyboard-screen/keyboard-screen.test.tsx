@@ -166,6 +166,19 @@ describe('a latched key', () => {
 
     expect(listLitKeys()).toHaveLength(0);
   });
+
+  test('is no longer lit after its voice is stolen on another tab', async () => {
+    const { audioEngine } = await renderKeyboard();
+    await latchKey(1);
+    const [[, , voiceId]] = audioEngine.listCallArgs('noteOn');
+    await pressControl('tab', 'Library');
+
+    act(() => audioEngine.emitEvent({ type: 'voiceStolen', voiceId }));
+    await pressControl('tab', 'Keyboard');
+
+    expect(listLitKeys()).toHaveLength(0);
+    expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
+  });
 });
 
 describe('the rail', () => {
