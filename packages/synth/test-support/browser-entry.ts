@@ -1,7 +1,7 @@
 import type { PlaybackCommand, PlaybackEvent, RenderMessage, RenderRequest } from '@kleisma/core';
 import { fromByteArray } from 'base64-js';
 
-import { connectRoom, type Room } from '../src/effects/room';
+import { createRoomOutput, type Room } from '../src/effects/room';
 import { createRenderServer } from '../src/render/render-server';
 import { createSynth } from '../src/synth';
 
@@ -27,7 +27,7 @@ export async function renderImpulseResponse(room: Room, seconds: number, sampleR
   const buffer = context.createBuffer(1, 1, sampleRateHz);
   buffer.getChannelData(0).fill(1);
   const impulse = new AudioBufferSourceNode(context, { buffer });
-  connectRoom(impulse, context.destination, room);
+  createRoomOutput(impulse, room).connect(context.destination);
   impulse.start();
   return encodeChannels(await context.startRendering());
 }

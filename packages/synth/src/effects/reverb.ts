@@ -1,7 +1,7 @@
 import type { FxState } from '@kleisma/core';
 
 import { getSettlingSeconds, smoothParameter, SMOOTHING_SECONDS } from '../automation';
-import { connectRoom, type Room } from './room';
+import { createRoomOutput, type Room } from './room';
 
 /** A small room, a hall and a cathedral, at `reverbSize` 0, 0.5 and 1. */
 const ROOMS: readonly Room[] = [
@@ -21,7 +21,8 @@ interface Reverb {
 interface RoomBranch {
   room: Room;
   send: GainNode;
-  isLoaded: boolean;
+  /** `null` until the room is loaded. */
+  output: AudioNode | null;
   isConnected: boolean;
   /** The time from which `send` is silent; `Infinity` while the room is in use. */
   silenceTime: number;
@@ -58,19 +59,24 @@ export function createReverb(
 
   const branches = ROOMS.map((room): RoomBranch => {
     const send = new GainNode(context, { gain: 0, channelCount: 1, channelCountMode: 'explicit' });
-    return { room, send, isLoaded: false, isConnected: false, silenceTime: 0 };
+    return { room, send, output: null, isConnected: false, silenceTime: 0 };
   });
 
-  function loadRoom(branch: RoomBranch): void {
-    if (!branch.isLoaded) connectRoom(branch.send, destination, branch.room);
-    branch.isLoaded = true;
+  function loadRoom(branch: RoomBranch): AudioNode {
+    branch.output ??= createRoomOutput(branch.send, branch.room);
+    return branch.output;
+  }
+
+  /** Loading leaves the output unconnected, or an unused room would process silence at startup. */
+  function connectRoom(branch: RoomBranch): void {
+    loadRoom(branch).connect(destination);
+    source.connect(branch.send);
+    branch.isConnected = true;
   }
 
   function setSendGain(branch: RoomBranch, gain: number): void {
     if (gain > 0) {
-      loadRoom(branch);
-      if (!branch.isConnected) source.connect(branch.send);
-      branch.isConnected = true;
+      if (!branch.isConnected) connectRoom(branch);
       branch.silenceTime = Infinity;
     } else if (branch.silenceTime === Infinity) {
       branch.silenceTime = context.currentTime + getSettlingSeconds(SMOOTHING_SECONDS);

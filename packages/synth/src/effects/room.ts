@@ -77,15 +77,15 @@ function createSegmentFilter(context: BaseAudioContext, segmentIndex: number): A
 }
 
 /**
- * Adds the stereo reverberation of the mono `source` to `destination`. A convolver's CPU use grows
- * with its length, so it holds only the first segment of the decay. Delayed and filtered copies of
- * `source` produce the later segments.
+ * Returns a node that outputs the stereo reverberation of the mono `source`. A convolver's CPU use
+ * grows with its length, so it holds only the first segment of the decay. Delayed and filtered
+ * copies of `source` produce the later segments.
  */
-export function connectRoom(source: AudioNode, destination: AudioNode, room: Room): void {
+export function createRoomOutput(source: AudioNode, room: Room): AudioNode {
   const { context } = source;
   const buffer = createImpulseResponse(context, room);
   const convolver = new ConvolverNode(context, { buffer, disableNormalization: true });
-  source.connect(convolver).connect(destination);
+  source.connect(convolver);
 
   const segmentSeconds = getSegmentFrameCount(room, context.sampleRate) / context.sampleRate;
   for (let segmentIndex = 1; segmentIndex < SEGMENT_COUNT; segmentIndex += 1) {
@@ -95,4 +95,5 @@ export function connectRoom(source: AudioNode, destination: AudioNode, room: Roo
       .connect(new DelayNode(context, { delayTime, maxDelayTime: delayTime }))
       .connect(convolver);
   }
+  return convolver;
 }
