@@ -1,3 +1,4 @@
+import debounce from 'lodash.debounce';
 import { AppState } from 'react-native';
 
 import type { LoadedStores } from './load-app-stores';
@@ -12,21 +13,17 @@ export const MAX_SAVE_DELAY_MS = 2000;
  * function that saves once more and stops.
  */
 export function syncStorage({ studioStore, storageStore }: LoadedStores): () => void {
-  let debounceTimer: ReturnType<typeof setTimeout> | undefined;
-  let maxDelayTimer: ReturnType<typeof setTimeout> | undefined;
-
-  function flushChanges(): void {
-    clearTimeout(debounceTimer);
-    clearTimeout(maxDelayTimer);
-    maxDelayTimer = undefined;
+  function saveChanges(): void {
     void storageStore.getState().saveChanges();
   }
+  const scheduleSave = debounce(saveChanges, SAVE_DEBOUNCE_MS, { maxWait: MAX_SAVE_DELAY_MS });
 
-  const unsubscribeStudio = studioStore.subscribe(() => {
-    clearTimeout(debounceTimer);
-    debounceTimer = setTimeout(flushChanges, SAVE_DEBOUNCE_MS);
-    maxDelayTimer ??= setTimeout(flushChanges, MAX_SAVE_DELAY_MS);
-  });
+  function flushChanges(): void {
+    scheduleSave.cancel();
+    saveChanges();
+  }
+
+  const unsubscribeStudio = studioStore.subscribe(scheduleSave);
   const appStateSubscription = AppState.addEventListener('change', flushChanges);
 
   return () => {
