@@ -1,7 +1,7 @@
 import { getButton, getControl, getHeader, openApp } from './support/app';
 import { openAppWithProbe } from './support/audio-probe';
 import { getDotPoint } from './support/galaxy';
-import { getFxPad, getKey } from './support/keyboard';
+import { getFxPad, getFxPadValues, getKey } from './support/keyboard';
 import { getGridCell } from './support/patterns';
 import { expect, test } from './support/test';
 
@@ -43,7 +43,7 @@ test('a click moves an FX pad', async ({ page }) => {
 
   await getFxPad(page, 'Filter').click();
 
-  await expect(getFxPad(page, 'Filter')).toContainText('1.2 kHz');
+  await expect(getFxPadValues(page, 'Filter')).toHaveValue(/^1\.2 kHz/);
 });
 
 test('a click toggles a Launchpad cell', async ({ page }) => {

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 
 import { getButton, getControl, getHeader, openTab } from './support/app';
 import { DRY_SINE_SETTINGS } from './support/audio-probe';
-import { getFxPad, getKey, latchKeys, openFxDrawer } from './support/keyboard';
+import { getFxPad, getFxPadValues, getKey, latchKeys, openFxDrawer } from './support/keyboard';
 import { activateBuiltInScale } from './support/library';
 import { openKeyboard } from './support/open-keyboard';
 import { expect, test } from './support/test';
@@ -166,8 +166,23 @@ test('two FX pads follow two fingers at once', async ({ page }) => {
     await getElementPoint(delayPad, 0.98, 0.02),
   ]);
 
-  await expect(filterPad).toContainText('80 Hz · 100%');
-  await expect(delayPad).toContainText('1500 ms · 90%');
+  await expect(getFxPadValues(page, 'Filter')).toHaveValue('80 Hz · 100%');
+  await expect(getFxPadValues(page, 'Delay')).toHaveValue('1500 ms · 90%');
+});
+
+test('Reset returns a dragged pad to its initial appearance', async ({ page }) => {
+  await setUpKeyboard(page);
+  await openFxDrawer(page);
+  const pad = getFxPad(page, 'Filter');
+  const effectPath = pad.locator('path').last();
+  const initialPath = await effectPath.getAttribute('d');
+  await pad.tap();
+  await expect(effectPath).not.toHaveAttribute('d', initialPath);
+
+  await getButton(page, 'Reset FX').tap();
+
+  await expect(effectPath).toHaveAttribute('d', initialPath);
+  await expect(getFxPadValues(page, 'Filter')).toHaveValue(/^18\.0 kHz/);
 });
 
 test('a key keeps sounding while another finger drags an FX pad', async ({ page }) => {

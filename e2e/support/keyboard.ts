@@ -12,6 +12,11 @@ export function getFxPad(page: Page, padName: string) {
   return getControl(page, 'group', padName);
 }
 
+/** Returns the read-only field that shows a pad's two values. */
+export function getFxPadValues(page: Page, padName: string) {
+  return getFxPad(page, padName).getByRole('textbox', { includeHidden: true });
+}
+
 export async function openFxDrawer(page: Page) {
   await getButton(page, /^FX/).tap();
   // A trial tap waits until the drawer has stopped moving.

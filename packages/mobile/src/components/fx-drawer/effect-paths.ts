@@ -1,4 +1,4 @@
-import { listIndices } from '@kleisma/core';
+import { listIndices, type FxPadId } from '@kleisma/core';
 
 import type { LayoutSize } from '../../hooks/use-layout-size';
 import { convertPositionToPoint, PAD_INSET, type PadPosition } from './pad-geometry';
@@ -40,7 +40,7 @@ export function createGridPath({ width, height }: LayoutSize): string {
 }
 
 /** Returns a low-pass response with its peak at the cutoff. The outline closes outside the pad. */
-export function createFilterPath(position: PadPosition, size: LayoutSize): string {
+function createFilterPath(position: PadPosition, size: LayoutSize): string {
   const cutoffX = convertPositionToPoint(position, size).x;
   const passbandY = 0.68 * size.height;
   const peakY = passbandY - position.yFraction * (passbandY - PAD_INSET);
@@ -56,7 +56,7 @@ export function createFilterPath(position: PadPosition, size: LayoutSize): strin
 }
 
 /** Returns an impulse response whose length follows the size and whose level follows the mix. */
-export function createReverbPath({ xFraction, yFraction }: PadPosition, size: LayoutSize): string {
+function createReverbPath({ xFraction, yFraction }: PadPosition, size: LayoutSize): string {
   const decayFraction = 0.08 + 0.6 * xFraction;
   const peakLevel = 0.1 + 0.9 * Math.sqrt(yFraction);
   return createBarPath(size, REVERB_BAR_SPACING, (barIndex, barCount) => {
@@ -66,7 +66,17 @@ export function createReverbPath({ xFraction, yFraction }: PadPosition, size: La
 }
 
 /** Returns a note and its echoes, spaced by the time and decaying by the feedback. */
-export function createDelayPath({ xFraction, yFraction }: PadPosition, size: LayoutSize): string {
+function createDelayPath({ xFraction, yFraction }: PadPosition, size: LayoutSize): string {
   const spacing = 9 + xFraction ** 2 * 0.35 * size.width;
   return createBarPath(size, spacing, (barIndex) => (0.9 * yFraction) ** barIndex);
+}
+
+const PATH_CREATORS = {
+  filter: createFilterPath,
+  reverb: createReverbPath,
+  delay: createDelayPath,
+};
+
+export function createEffectPath(padId: FxPadId, position: PadPosition, size: LayoutSize): string {
+  return PATH_CREATORS[padId](position, size);
 }

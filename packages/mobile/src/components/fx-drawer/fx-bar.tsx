@@ -6,18 +6,18 @@ import { AppText } from '../app-text';
 import { Icon } from '../icon';
 import { Touchable } from '../touchable';
 import { formatFxValue } from './format-fx-value';
-import { useDebouncedFx } from './use-debounced-fx';
+import { useDebouncedFxValue } from './use-debounced-fx-value';
 
 /** The collapsed FX drawer: a bar with a summary of the values. */
 export function FxBar({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation('fx');
   const helpProps = useHelpProps(t('help'));
-  const fx = useDebouncedFx();
+  const delayText = formatFxValue('delayMs', useDebouncedFxValue('delayMs'));
   const summary = t('summary', {
-    cutoff: formatFxValue('cutoffHz', fx.cutoffHz),
-    room: formatFxValue('reverbSize', fx.reverbSize),
-    mix: formatFxValue('reverbMix', fx.reverbMix),
-    delay: fx.delayFeedback === 0 ? t('noDelay') : formatFxValue('delayMs', fx.delayMs),
+    cutoff: formatFxValue('cutoffHz', useDebouncedFxValue('cutoffHz')),
+    room: formatFxValue('reverbSize', useDebouncedFxValue('reverbSize')),
+    mix: formatFxValue('reverbMix', useDebouncedFxValue('reverbMix')),
+    delay: useDebouncedFxValue('delayFeedback') === 0 ? t('noDelay') : delayText,
   });
 
   return (

@@ -5,6 +5,7 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import { renderKeyboard } from '../../../test-support/keyboard';
 import { sendPointerEvent } from '../../../test-support/pointers';
 import { pressControl } from '../../../test-support/render-app';
+import { listRenderedViews } from '../../../test-support/rendered-views';
 
 const PAD_CENTER = { x: 195, y: 220 };
 const ECHO_FX = { ...DEFAULT_FX, cutoffHz: 4200, delayMs: 375, delayFeedback: 0.5 };
@@ -59,6 +60,17 @@ test('a pad follows only its newest pointer', async () => {
   await sendPointerEvent('filter-pad', 'move', { id: 0, x: 30, y: 30 });
 
   expect(getEngineFx(audioEngine).cutoffHz).toBe(1200);
+});
+
+test('a drag renders no view after its first touch', async () => {
+  await renderFxDrawer();
+  await sendPointerEvent('filter-pad', 'down', PAD_CENTER);
+
+  const renderedViews = await listRenderedViews(() =>
+    sendPointerEvent('filter-pad', 'move', { x: 30, y: 30 }),
+  );
+
+  expect(renderedViews).toHaveLength(0);
 });
 
 test('a drag gives one haptic on touch and one at the end of an axis', async () => {

@@ -13,8 +13,8 @@ import { getAdjustableProps } from '../accessibility-props';
 import { AppText } from '../app-text';
 import { Icon, type IconName } from '../icon';
 import { formatFxValue } from './format-fx-value';
-import { useDebouncedFx } from './use-debounced-fx';
-import { useUpdateFx } from './use-fx';
+import { useDebouncedFxValue } from './use-debounced-fx-value';
+import { useUpdateFx } from './use-update-fx';
 
 const ADJUSTMENT_FRACTION = 0.05;
 
@@ -32,7 +32,7 @@ export const PadAxis = memo(function PadAxis({
 }: PadAxisProps): ReactElement {
   const { t } = useTranslation('fx');
   const updateFx = useUpdateFx();
-  const value = useDebouncedFx()[parameter];
+  const value = useDebouncedFxValue(parameter);
   const fraction = convertFxValueToFraction(parameter, value);
   const parameterName = t(`parameters.${parameter}`);
   const percent = Math.round(fraction * PERCENT_RANGE.max);

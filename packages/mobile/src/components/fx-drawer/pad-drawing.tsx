@@ -1,47 +1,32 @@
 import type { FxPadId } from '@kleisma/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Animated, { useAnimatedProps, type SharedValue } from 'react-native-reanimated';
+import Svg, { G, Path } from 'react-native-svg';
 
 import type { LayoutSize } from '../../hooks/use-layout-size';
 import { COLORS } from '../../theme/tokens';
-import {
-  createDelayPath,
-  createFilterPath,
-  createGridPath,
-  createReverbPath,
-} from './effect-paths';
-import { usePadPosition } from './use-fx';
+import { createGridPath } from './effect-paths';
+import type { PadDisplay } from './use-pad-display';
 
-const EFFECT_DRAWINGS = {
-  filter: { createPath: createFilterPath, strokeWidth: 2 },
-  reverb: { createPath: createReverbPath, strokeWidth: 2 },
-  delay: { createPath: createDelayPath, strokeWidth: 6 },
-};
+const AnimatedPath = Animated.createAnimatedComponent(Path);
+
+const STROKE_WIDTHS = { filter: 2, reverb: 2, delay: 6 };
 
 interface PadDrawingProps {
   padId: FxPadId;
   size: LayoutSize;
-}
-
-function EffectPath({ padId, size }: PadDrawingProps): ReactElement {
-  const position = usePadPosition(padId);
-  const color = COLORS[`${padId}Effect`];
-  const { createPath, strokeWidth } = EFFECT_DRAWINGS[padId];
-  return (
-    <Path
-      d={createPath(position, size)}
-      fill={color}
-      fillOpacity={0.14}
-      stroke={color}
-      strokeWidth={strokeWidth}
-      strokeLinecap="round"
-    />
-  );
+  display: SharedValue<PadDisplay>;
 }
 
 /** The picture of an effect, on a grid of dots. */
-export function PadDrawing({ padId, size }: PadDrawingProps): ReactElement {
+export const PadDrawing = memo(function PadDrawing({
+  padId,
+  size,
+  display,
+}: PadDrawingProps): ReactElement {
+  const color = COLORS[`${padId}Effect`];
+  const pathProps = useAnimatedProps(() => ({ d: display.get().effectPath }));
   return (
     <Svg aria-hidden width={size.width} height={size.height} style={StyleSheet.absoluteFill}>
       <Path
@@ -50,7 +35,15 @@ export function PadDrawing({ padId, size }: PadDrawingProps): ReactElement {
         strokeWidth={2}
         strokeLinecap="round"
       />
-      <EffectPath padId={padId} size={size} />
+      <G
+        fill={color}
+        fillOpacity={0.14}
+        stroke={color}
+        strokeWidth={STROKE_WIDTHS[padId]}
+        strokeLinecap="round"
+      >
+        <AnimatedPath animatedProps={pathProps} />
+      </G>
     </Svg>
   );
-}
+});

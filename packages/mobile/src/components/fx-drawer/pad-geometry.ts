@@ -11,7 +11,7 @@ export interface PadPosition {
   yFraction: number;
 }
 
-interface Point {
+export interface Point {
   x: number;
   y: number;
 }

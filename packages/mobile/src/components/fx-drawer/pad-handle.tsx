@@ -1,11 +1,11 @@
 import type { FxPadId } from '@kleisma/core';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import type { LayoutSize } from '../../hooks/use-layout-size';
 import { COLORS } from '../../theme/tokens';
-import { convertPositionToPoint } from './pad-geometry';
-import { usePadPosition } from './use-fx';
+import type { PadDisplay } from './use-pad-display';
 
 const CROSSHAIR_OPACITY = 0.16;
 
@@ -34,37 +34,26 @@ const STYLES = StyleSheet.create({
 interface PadHandleProps {
   padId: FxPadId;
   size: LayoutSize;
+  display: SharedValue<PadDisplay>;
   isDragging: boolean;
 }
 
-const HandleShapes = memo(function HandleShapes({
-  padId,
-  size,
-  isDragging,
-  hasHorizontalLine,
-}: PadHandleProps & { hasHorizontalLine: boolean }): ReactElement {
+/** The handle and its crosshair. */
+export function PadHandle({ padId, size, display, isDragging }: PadHandleProps): ReactElement {
+  const positionStyle = useAnimatedStyle(() => {
+    const { x, y } = display.get().handlePoint;
+    return { transform: [{ translateX: x }, { translateY: y }] };
+  });
+  const horizontalLineStyle = useAnimatedStyle(() => ({
+    opacity: display.get().hasHorizontalLine ? CROSSHAIR_OPACITY : 0,
+  }));
   const draggingHaloStyle = [STYLES.draggingHalo, { backgroundColor: COLORS[`${padId}Effect`] }];
   return (
-    <>
-      {hasHorizontalLine && (
-        <View style={createCenteredStyle(2 * size.width, 1, CROSSHAIR_OPACITY)} />
-      )}
+    <Animated.View style={[STYLES.origin, positionStyle]}>
+      <Animated.View style={[createCenteredStyle(2 * size.width, 1, 0), horizontalLineStyle]} />
       <View style={createCenteredStyle(1, 2 * size.height, CROSSHAIR_OPACITY)} />
       <View style={isDragging ? draggingHaloStyle : STYLES.halo} />
       <View style={STYLES.handle} />
-    </>
-  );
-});
-
-/** The handle and its crosshair. A drag changes only the transform of their parent. */
-export function PadHandle(props: PadHandleProps): ReactElement {
-  const position = usePadPosition(props.padId);
-  const { x, y } = convertPositionToPoint(position, props.size);
-  // At either end of the vertical axis, the line would strike through the labels.
-  const hasHorizontalLine = position.yFraction > 0 && position.yFraction < 1;
-  return (
-    <View style={[STYLES.origin, { transform: [{ translateX: x }, { translateY: y }] }]}>
-      <HandleShapes {...props} hasHorizontalLine={hasHorizontalLine} />
-    </View>
+    </Animated.View>
   );
 }

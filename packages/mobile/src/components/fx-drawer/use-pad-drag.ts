@@ -6,7 +6,7 @@ import { useHaptic } from '../../hooks/use-haptic';
 import type { LayoutSize } from '../../hooks/use-layout-size';
 import { usePointerTracking, type Pointer } from '../../hooks/use-pointer-tracking';
 import { convertPointToPosition, countAxesAtLimit } from './pad-geometry';
-import { useUpdateFx } from './use-fx';
+import { useUpdateFx } from './use-update-fx';
 
 /**
  * Sets a pad's two values from the newest pointer on it. A haptic marks the touch and each arrival
