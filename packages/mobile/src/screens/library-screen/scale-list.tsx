@@ -4,12 +4,10 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
+import { LIST_PROPS } from '../../components/list-props';
 import { ScaleRow } from '../../components/scale-row';
 import { useIsTabletScreen } from '../../hooks/use-is-tablet-screen';
 import { useLibraryNavigation } from '../../navigation/use-library-navigation';
-
-/** Without this, FlashList would scroll past a row that is added at the top. */
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface ScaleListProps {
   scales: readonly Scale[];
@@ -52,6 +50,7 @@ export function ScaleList({
 
   return (
     <FlashList
+      {...LIST_PROPS}
       ref={listRef}
       data={scales}
       numColumns={columnCount}
@@ -59,7 +58,6 @@ export function ScaleList({
       keyExtractor={(scale) => scale.id}
       ListHeaderComponent={header}
       initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
     />
