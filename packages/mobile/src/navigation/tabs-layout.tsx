@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native';
 
 import { AudioBanner } from '../components/audio-banner';
 import { StorageBanner } from '../components/storage-banner';
+import { DeferredPitchProvider } from '../hooks/deferred-pitch-context';
 import { AppHeader } from './app-header';
 
 /** The persistent header and banners above the tabs. It shrinks to stay above the keyboard. */
@@ -14,7 +15,7 @@ export function TabsLayout({ children }: { children: ReactNode }): ReactElement 
       <AppHeader />
       <AudioBanner />
       <StorageBanner />
-      {children}
+      <DeferredPitchProvider>{children}</DeferredPitchProvider>
     </KeyboardAvoidingView>
   );
 }

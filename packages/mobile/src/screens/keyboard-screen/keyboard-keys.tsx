@@ -1,17 +1,16 @@
 import { listBandOffsets } from '@kleisma/core';
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useDeferredPitchContext } from '../../hooks/deferred-pitch-context';
 import { useLayoutSize } from '../../hooks/use-layout-size';
-import { useActivePitchContext } from '../../hooks/use-pitch-context';
 import { useSetting } from '../../hooks/use-studio';
 import { KeyBands } from './key-bands';
 import { useKeyboardNotes } from './use-keyboard-notes';
 
 /** The keys of the active scale, filling the space that the controls leave. */
 export function KeyboardKeys({ isHoldOn }: { isHoldOn: boolean }): ReactElement {
-  // Deferred, so that activating a scale on another tab paints before these keys are rebuilt.
-  const context = useDeferredValue(useActivePitchContext());
+  const context = useDeferredPitchContext();
   const octaveCount = useSetting('octaveCount');
   const octaveShift = useSetting('octaveShift');
   const bandOffsets = useMemo(

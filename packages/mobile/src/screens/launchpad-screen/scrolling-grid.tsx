@@ -4,15 +4,15 @@ import {
   createLaunchpadLayout,
   getGridColumnIndex,
 } from '@kleisma/core';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PlayheadBar } from '../../components/pattern/playhead-bar';
 import { SCROLL_RAIL_WIDTH, ScrollRail } from '../../components/scroll-rail';
+import { useDeferredPitchContext } from '../../hooks/deferred-pitch-context';
 import type { LayoutSize } from '../../hooks/use-layout-size';
 import { usePattern } from '../../hooks/use-pattern';
-import { useActivePitchContext } from '../../hooks/use-pitch-context';
 import { usePlayhead } from '../../hooks/use-playhead';
 import { COLUMN_NUMBERS_HEIGHT, ColumnNumbers } from './column-numbers';
 import { EmptyGridHint } from './empty-grid-hint';
@@ -22,8 +22,7 @@ import { RailNoteMarks } from './rail-note-marks';
 /** Lays the grid out in `size`, with a scroll rail when not every degree fits. */
 export function ScrollingGrid({ size }: { size: LayoutSize }): ReactElement {
   const { t } = useTranslation('launchpad');
-  // Deferred, so that activating a scale on another tab paints before these cells render.
-  const context = useDeferredValue(useActivePitchContext());
+  const context = useDeferredPitchContext();
   const columnCount = usePattern((pattern) => pattern.launchColumns);
   const playhead = usePlayhead(getGridColumnIndex);
   const [scrolledRowCount, setScrolledRowCount] = useState(0);

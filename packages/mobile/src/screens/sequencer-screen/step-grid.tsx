@@ -1,18 +1,17 @@
 import { listIndices, STEP_COUNT_RANGE } from '@kleisma/core';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
+import { useDeferredPitchContext } from '../../hooks/deferred-pitch-context';
 import { useDegreeCents } from '../../hooks/use-degree-cents';
-import { useActivePitchContext } from '../../hooks/use-pitch-context';
 import { StepCell } from './step-cell';
 
 const COLUMN_COUNT = 8;
 const ROW_COUNT = STEP_COUNT_RANGE.max / COLUMN_COUNT;
 
 export function StepGrid({ playhead }: { playhead: SharedValue<number> }): ReactElement {
-  // Deferred, so that activating a scale on another tab paints before these cells render.
-  const degreeCents = useDegreeCents(useDeferredValue(useActivePitchContext()));
+  const degreeCents = useDegreeCents(useDeferredPitchContext());
   return (
     <View className="-m-0.5 grow-[8]">
       {listIndices(ROW_COUNT).map((rowIndex) => (

@@ -6,8 +6,8 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import { AppText } from '../../components/app-text';
 import { Card } from '../../components/card';
+import { useDeferredPitchContext } from '../../hooks/deferred-pitch-context';
 import { useLayoutSize } from '../../hooks/use-layout-size';
-import { useActivePitchContext } from '../../hooks/use-pitch-context';
 import { useStudio } from '../../hooks/use-studio';
 import { LoopPlot } from './loop-plot';
 
@@ -15,7 +15,7 @@ import { LoopPlot } from './loop-plot';
 export function StepOverview({ playhead }: { playhead: SharedValue<number> }): ReactElement {
   const { t } = useTranslation('sequencer');
   const [size, handleLayout] = useLayoutSize();
-  const columns = compileLayer(useStudio(getActivePattern), useActivePitchContext(), 'steps');
+  const columns = compileLayer(useStudio(getActivePattern), useDeferredPitchContext(), 'steps');
   const hasNotes = columns.some((notes) => notes.length > 0);
 
   return (
