@@ -8,6 +8,8 @@ export const COLORS = {
   bodyText: '#e8e8e8',
   detailText: '#9a9a9a',
   captionText: '#8a8a8a',
+  /** `bodyText`, translucent so that it takes the tint of a key. */
+  keyCaptionText: 'rgba(232, 232, 232, 0.72)',
   accent: '#ffffff',
   /** Text and icons on `accent` or on a full pitch colour. */
   onAccent: '#050505',

@@ -40,11 +40,10 @@ function createKeyStyles(metrics: KeyMetrics): KeyStyles {
       lineHeight: degreeFontSize + 3,
     },
     caption: {
-      color: COLORS.bodyText,
+      color: COLORS.keyCaptionText,
       fontFamily: FONT_FAMILIES.regular,
       fontSize: captionFontSize,
       lineHeight: captionFontSize + 3,
-      opacity: 0.72,
     },
     topCaption: { position: 'absolute', top: 8 },
     colorBar: {
@@ -87,7 +86,7 @@ const COMPACT_STYLES = createKeyStyles({
 });
 
 export const STATE_STYLES = StyleSheet.create({
-  soundingText: { color: COLORS.onAccent, opacity: 1 },
+  soundingText: { color: COLORS.onAccent },
   unplayableKey: { opacity: 0.35 },
 });
 
