@@ -7,6 +7,20 @@
   user-select: none;
 }
 
+/*
+ * A phone switches tabs without redrawing their views. A browser repaints both tabs unless each has
+ * a compositor layer and keeps its inherited pointer-events. Only tabs have these inline z-indices.
+ */
+[style*='z-index: 0'],
+[style*='z-index: -1'] {
+  contain: strict;
+  will-change: transform;
+}
+
+[style*='z-index: -1'] > [aria-hidden] {
+  pointer-events: auto;
+}
+
 /* A phone has overlay scroll indicators and no focus outline on text fields. */
 * {
   scrollbar-width: none;
@@ -22,6 +36,7 @@ textarea {
   field-sizing: content;
 }
 
-::selection {
+input::selection,
+textarea::selection {
   background: #8a8a8a66;
 }
