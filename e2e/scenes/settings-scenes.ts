@@ -121,4 +121,15 @@ export const SETTINGS_SCENES: Scene[] = [
     prepareState: (page) => getButton(page, 'Details').tap(),
   },
   { name: 'storage-load-failed', prepareState: restartWithFailingReads },
+  {
+    name: 'render-failed',
+    prepareState: async (page) => {
+      // The Keyboard's first render formats cents with this method.
+      await page.evaluate(
+        `Number.prototype.toFixed = () => { throw new Error('Simulated render failure'); }; null`,
+      );
+      await getControl(page, 'tab', 'Keyboard').dispatchEvent('click');
+      await getButton(page, 'Try again').waitFor();
+    },
+  },
 ];
