@@ -5,6 +5,7 @@ import { getButton, getControl, openApp, openTab, restartApp } from './support/a
 import {
   getDotPoint,
   getField,
+  getFieldBox,
   hasTextPixels,
   saveDraftAs,
   startPinch,
@@ -91,6 +92,46 @@ test('a pinch on a dot keeps that dot under the fingers', async ({ page }) => {
   await page.touchscreen.tap(point.x, point.y);
 
   await expect(page.getByText('Perfect fourth')).toBeVisible();
+});
+
+test('the zoom and interval count follow a pinch before the fingers lift', async ({ page }) => {
+  await openApp(page);
+
+  const pinch = await startPinch(page);
+  await pinch.spreadFingers(4, 8);
+
+  await expect(page.getByText('4× · 80 intervals')).toBeInViewport();
+  await expect(page.getByText('1× · 6 intervals')).not.toBeInViewport();
+});
+
+test('the minimap is hidden at 2×', async ({ page }) => {
+  await openApp(page);
+  await zoomWithButton(page, 4);
+
+  await getButton(page, 'Decrease Zoom').tap();
+
+  await expect(getControl(page, 'img', 'Minimap')).toBeHidden();
+});
+
+test('touches reach the field between the buttons and under the hidden minimap', async ({
+  page,
+}) => {
+  await openApp(page);
+  const { width, height } = await getFieldBox(page);
+
+  // A trial tap fails if another element would receive it.
+  await getField(page).tap({ trial: true, position: { x: 0.58 * width, y: height - 29 } });
+  await getField(page).tap({ trial: true, position: { x: width - 50, y: 46 } });
+});
+
+test('on a small phone the buttons are below the field', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page);
+
+  const fieldBox = await getFieldBox(page);
+  const buttonTop = await getElementPoint(getButton(page, 'Increase Zoom'), 0.5, 0);
+
+  expect(buttonTop.y).toBeGreaterThan(fieldBox.y + fieldBox.height);
 });
 
 test('a tap on the minimap moves the camera there', async ({ page }) => {

@@ -4,7 +4,7 @@ import { SEPTIMAL_SCALE } from '@kleisma/core/test-support/example-scales';
 import { buildDraft } from '@kleisma/core/test-support/galaxy';
 
 import { getButton, getControl } from '../support/app';
-import { getDotPoint, saveDraftAs, tapDot, zoomWithButton } from '../support/galaxy';
+import { getDotPoint, saveDraftAs, startPinch, tapDot, zoomWithButton } from '../support/galaxy';
 import { createTouchscreen } from '../support/touch';
 import { LONGEST_NAME, type Scene } from './scene';
 
@@ -42,6 +42,14 @@ export const GALAXY_SCENES: Scene[] = [
       await zoomWithButton(page, zoom);
     },
   })),
+  {
+    name: 'galaxy-pinching',
+    storedData: HARMONIC_DATA,
+    prepareState: async (page) => {
+      const pinch = await startPinch(page, await getDotPoint(page, '5/4'));
+      await pinch.spreadFingers(5.6, 8);
+    },
+  },
   {
     name: 'galaxy-holding',
     prepareState: async (page) => {

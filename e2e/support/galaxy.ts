@@ -5,8 +5,8 @@ import { expect, type Page, type PageScreenshotOptions } from '@playwright/test'
 import { getButton, getControl } from './app';
 import { createTouchscreen, getElementPoint, type Point } from './touch';
 
-/** The distances between two fingers at which Gesture Handler begins and recognizes a pinch. */
-const PINCH_SPANS = { down: 2, begun: 34, recognized: 50 };
+/** The distance between two fingers when they go down. */
+const PINCH_START_SPAN = 50;
 /** A unit vector along the screen's diagonal, which is long enough for a 16× spread. */
 const PINCH_AXIS = { x: 0.46, y: 0.888 };
 
@@ -48,12 +48,10 @@ export async function startPinch(page: Page, focalPoint?: Point) {
     }));
   }
 
-  await touchscreen.pressFingers(listFingerPoints(PINCH_SPANS.down));
-  await touchscreen.moveFingers(listFingerPoints(PINCH_SPANS.begun), 1);
-  await touchscreen.moveFingers(listFingerPoints(PINCH_SPANS.recognized), 1);
+  await touchscreen.pressFingers(listFingerPoints(PINCH_START_SPAN));
   return {
     spreadFingers: (scale: number, moveCount: number) =>
-      touchscreen.moveFingers(listFingerPoints(scale * PINCH_SPANS.recognized), moveCount),
+      touchscreen.moveFingers(listFingerPoints(scale * PINCH_START_SPAN), moveCount),
     releaseFingers: touchscreen.releaseFingers,
   };
 }

@@ -13,9 +13,11 @@ export function buildDraft(fields?: Parameters<typeof buildScale>[0]): Draft {
 
 export const PHONE_VIEWPORT = { width: 390, height: 545 };
 
-/** The canvas on a small phone, a phone and a tablet in both orientations. */
+/** The canvas on a small phone with and without the edit banner, on phones and on a tablet. */
 export const GALAXY_VIEWPORTS = [
-  { width: 320, height: 305 },
+  { width: 320, height: 205 },
+  { width: 320, height: 260 },
+  { width: 375, height: 359 },
   PHONE_VIEWPORT,
   { width: 820, height: 880 },
   { width: 1180, height: 520 },

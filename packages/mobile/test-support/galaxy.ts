@@ -1,8 +1,7 @@
 import { convertFieldToScreen, INITIAL_CAMERA } from '@kleisma/core';
 import { getIntervalDot } from '@kleisma/core/test-support/galaxy';
 import { act, screen } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 /** The size that `emitLayoutEvents` reports. */
 const VIEWPORT = { width: 390, height: 440 };
@@ -12,9 +11,36 @@ export function getDotPoint(ratio) {
   return convertFieldToScreen(getIntervalDot(ratio), INITIAL_CAMERA, VIEWPORT);
 }
 
+/** Calls a handler of the field's gesture, and runs the frames that it schedules. */
+async function sendFieldEvent(handlerName, event = {}) {
+  await act(async () => {
+    getByGestureTestId('galaxy-field').handlers[handlerName](event);
+    jest.advanceTimersByTime(50);
+  });
+}
+
+/** `points` lists every finger that is down, including the ones that already were. */
+export function pressFingers(points) {
+  return sendFieldEvent('onTouchesDown', { allTouches: points });
+}
+
+export function moveFingers(points) {
+  return sendFieldEvent('onTouchesMove', { allTouches: points });
+}
+
+/** On its own, this is how the system cancels a touch. */
+export function finalizeGesture() {
+  return sendFieldEvent('onFinalize', { velocityX: 0, velocityY: 0 });
+}
+
+export async function releaseFingers() {
+  await sendFieldEvent('onTouchesUp');
+  await finalizeGesture();
+}
+
 export async function tapDot(ratio) {
-  const event = { state: State.ACTIVE, ...getDotPoint(ratio) };
-  await act(async () => fireGestureHandler(getByGestureTestId('galaxy-tap'), [event]));
+  await pressFingers([getDotPoint(ratio)]);
+  await releaseFingers();
 }
 
 /** Returns the removable degrees in the tray, each as its ratio or else its cents. */

@@ -1,69 +1,51 @@
-const CELL_SIZE = 48;
-/** Exceeds the number of cell rows on any screen, so that each cell has its own key. */
-const CELL_KEY_STRIDE = 4096;
+const ROW_HEIGHT = 16;
 
-/** A rectangle at a fixed offset from an anchor. Zooming moves the anchor and keeps the offset. */
-export interface AnchoredBox {
-  anchorX: number;
-  anchorY: number;
-  /** From the anchor to the centre of the rectangle. */
-  offsetX: number;
-  offsetY: number;
+/** A rectangle around its centre, extended by `margin` with round corners. Units are points. */
+export interface Box {
+  x: number;
+  y: number;
   halfWidth: number;
   halfHeight: number;
+  margin: number;
 }
 
-/** Returns the cells that cover `box` and its anchor. Boxes that can collide share one. */
-function listCellKeys(box: AnchoredBox): number[] {
-  const left = box.anchorX + Math.min(0, box.offsetX - box.halfWidth);
-  const right = box.anchorX + Math.max(0, box.offsetX + box.halfWidth);
-  const top = box.anchorY + Math.min(0, box.offsetY - box.halfHeight);
-  const bottom = box.anchorY + Math.max(0, box.offsetY + box.halfHeight);
-  const cellKeys: number[] = [];
-  for (let column = Math.floor(left / CELL_SIZE); column * CELL_SIZE <= right; column += 1) {
-    for (let row = Math.floor(top / CELL_SIZE); row * CELL_SIZE <= bottom; row += 1) {
-      cellKeys.push(column * CELL_KEY_STRIDE + row);
-    }
-  }
-  return cellKeys;
+/** The boxes that reach into each horizontal strip of the viewport, from the top. */
+export type BoxIndex = Box[][];
+
+export function createBoxIndex(viewportHeight: number): BoxIndex {
+  'worklet';
+  const rows: BoxIndex = [];
+  while (rows.length * ROW_HEIGHT <= viewportHeight) rows.push([]);
+  return rows;
 }
 
-/** A spatial hash that finds collisions while the anchors are scaled by 1 to `maxScale`. */
-export class BoxIndex {
-  private readonly boxesByCellKey = new Map<number, AnchoredBox[]>();
-  private readonly maxScale: number;
+function getRowIndex(boxIndex: BoxIndex, y: number): number {
+  'worklet';
+  return Math.max(0, Math.min(boxIndex.length - 1, Math.floor(y / ROW_HEIGHT)));
+}
 
-  constructor(maxScale: number) {
-    this.maxScale = maxScale;
+export function addBox(boxIndex: BoxIndex, box: Box): void {
+  'worklet';
+  const firstRowIndex = getRowIndex(boxIndex, box.y - box.halfHeight - box.margin);
+  const lastRowIndex = getRowIndex(boxIndex, box.y + box.halfHeight + box.margin);
+  for (let rowIndex = firstRowIndex; rowIndex <= lastRowIndex; rowIndex += 1) {
+    boxIndex[rowIndex].push(box);
   }
+}
 
-  addBox(box: AnchoredBox): void {
-    for (const cellKey of listCellKeys(box)) {
-      const boxes = this.boxesByCellKey.get(cellKey);
-      if (boxes) boxes.push(box);
-      else this.boxesByCellKey.set(cellKey, [box]);
+export function hasCollision(boxIndex: BoxIndex, box: Box): boolean {
+  'worklet';
+  const { x, y, halfWidth, halfHeight, margin } = box;
+  const firstRowIndex = getRowIndex(boxIndex, y - halfHeight - margin);
+  const lastRowIndex = getRowIndex(boxIndex, y + halfHeight + margin);
+  for (let rowIndex = firstRowIndex; rowIndex <= lastRowIndex; rowIndex += 1) {
+    for (const other of boxIndex[rowIndex]) {
+      const minGap = margin + other.margin;
+      const gapX = Math.abs(x - other.x) - halfWidth - other.halfWidth;
+      if (gapX >= minGap) continue;
+      const gapY = Math.abs(y - other.y) - halfHeight - other.halfHeight;
+      if (Math.max(0, gapX) ** 2 + Math.max(0, gapY) ** 2 < minGap ** 2) return true;
     }
   }
-
-  hasCollision(box: AnchoredBox): boolean {
-    return listCellKeys(box).some((cellKey) =>
-      this.boxesByCellKey.get(cellKey)?.some((otherBox) => this.canOverlap(box, otherBox)),
-    );
-  }
-
-  private canOverlap(first: AnchoredBox, second: AnchoredBox): boolean {
-    return (
-      this.getMinDistance(first.anchorX - second.anchorX, first.offsetX - second.offsetX) <
-        first.halfWidth + second.halfWidth &&
-      this.getMinDistance(first.anchorY - second.anchorY, first.offsetY - second.offsetY) <
-        first.halfHeight + second.halfHeight
-    );
-  }
-
-  /** Returns the least distance between two centres on one axis, over the range of scales. */
-  private getMinDistance(anchorDelta: number, offsetDelta: number): number {
-    const startDelta = anchorDelta + offsetDelta;
-    const endDelta = anchorDelta * this.maxScale + offsetDelta;
-    return startDelta * endDelta < 0 ? 0 : Math.min(Math.abs(startDelta), Math.abs(endDelta));
-  }
+  return false;
 }

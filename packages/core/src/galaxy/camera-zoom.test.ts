@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 
 import { GALAXY_VIEWPORTS, getIntervalDot, PHONE_VIEWPORT } from '../../test-support/galaxy';
+import { listIndices } from '../common/numbers';
 import { clampCamera, convertFieldToScreen, INITIAL_CAMERA } from './camera';
 import { findOutwardDirection, pinchCamera, settleCamera, stepCameraZoom } from './camera-zoom';
-import { getDirectionCents } from './field-geometry';
+import { getDirectionCents, getFieldPosition } from './field-geometry';
 import { INTERVAL_DOTS } from './galaxy-dots';
 import { countOnScreenDots } from './screen-dots';
 import { ZOOM_LEVELS } from './zoom-levels';
@@ -45,7 +46,7 @@ test('a pinch from any camera and focal point ends with dots on screen', () => {
         viewport,
       );
 
-      expect(countOnScreenDots(INTERVAL_DOTS, camera, viewport)).toBeGreaterThanOrEqual(5);
+      expect(countOnScreenDots(INTERVAL_DOTS, camera, viewport)).toBeGreaterThanOrEqual(6);
     }),
     { numRuns: 1000 },
   );
@@ -61,12 +62,27 @@ test('a zoom button ends with dots on screen from any camera', () => {
       (viewport, start, direction) => {
         const camera = stepCameraZoom(start, direction, viewport);
 
-        expect(countOnScreenDots(INTERVAL_DOTS, camera, viewport)).toBeGreaterThanOrEqual(5);
+        expect(countOnScreenDots(INTERVAL_DOTS, camera, viewport)).toBeGreaterThanOrEqual(6);
       },
     ),
     { numRuns: 1000 },
   );
 });
+
+test.each(GALAXY_VIEWPORTS)(
+  'every level and direction settles with six dots on $width×$height',
+  (viewport) => {
+    const cameras = ZOOM_LEVELS.flatMap((zoom) =>
+      listIndices(120).map((index) => ({ ...getFieldPosition(10 * index, 0.05), zoom })),
+    );
+
+    const sparseCameras = cameras.filter(
+      (camera) => countOnScreenDots(INTERVAL_DOTS, settleCamera(camera, viewport), viewport) < 6,
+    );
+
+    expect(sparseCameras).toEqual([]);
+  },
+);
 
 test('a pinch on a dot keeps that dot under the fingers', () => {
   const dot = getIntervalDot('7/4');

@@ -2,7 +2,9 @@ import { clampToRange } from '../common/numbers';
 import {
   clampCamera,
   convertScreenToField,
+  getFieldRadius,
   getViewSpan,
+  INITIAL_CAMERA,
   type Camera,
   type Viewport,
 } from './camera';
@@ -25,6 +27,9 @@ const DENSE_RING_INSET = 0.55;
 const MAX_ANCHORED_INSET = 1;
 
 const MIN_ON_SCREEN_DOT_COUNT = 6;
+/** Where the dense ring is sparse, as around 0 cents, the camera tries these in order. */
+const SEARCH_INSETS = [DENSE_RING_INSET, 0.45, 0.35, 0.25];
+const SEARCH_TURNS_CENTS = [0, 25, -25, 50, -50, 100, -100, 200, -200, 400, -400, 600];
 const ROOT_NEIGHBORHOOD_DISTANCE = 0.3;
 const MIN_DIRECTED_DISTANCE = 0.01;
 /** Down the screen, with 7/5 and 11/8 in view at 8×. */
@@ -40,9 +45,10 @@ export interface PinchUpdate {
   outwardDirectionCents: number | null;
 }
 
-function getInsetDistance(zoom: number, inset: number): number {
+function getInsetDistance(zoom: number, inset: number, viewport: Viewport): number {
   'worklet';
-  return Math.max(0, getOutermostDistance(zoom) - inset * getViewSpan(zoom));
+  const shorterSide = Math.min(viewport.width, viewport.height) / getFieldRadius(zoom, viewport);
+  return Math.max(0, getOutermostDistance(zoom) - inset * shorterSide);
 }
 
 function getCameraDirectionCents(camera: Camera): number {
@@ -57,16 +63,24 @@ function moveToDistance(camera: Camera, distance: number): Camera {
 }
 
 /** Follows the dense ring in one direction. The camera's offset from that path decays. */
-function zoomInOutward(camera: Camera, zoom: number, directionCents: number): Camera {
+function zoomInOutward(
+  camera: Camera,
+  zoom: number,
+  directionCents: number,
+  viewport: Viewport,
+): Camera {
   'worklet';
-  const start = getFieldPosition(directionCents, getInsetDistance(camera.zoom, DENSE_RING_INSET));
-  const end = getFieldPosition(directionCents, getInsetDistance(zoom, DENSE_RING_INSET));
+  const start = getFieldPosition(
+    directionCents,
+    getInsetDistance(camera.zoom, DENSE_RING_INSET, viewport),
+  );
+  const end = getFieldPosition(directionCents, getInsetDistance(zoom, DENSE_RING_INSET, viewport));
   const decay = (camera.zoom / zoom) ** 2;
   return { x: end.x + (camera.x - start.x) * decay, y: end.y + (camera.y - start.y) * decay, zoom };
 }
 
 /** Keeps `anchor` at its screen position until the view nears the empty centre or 1×. */
-function zoomAtAnchor(camera: Camera, zoom: number, anchor: Vector): Camera {
+function zoomAtAnchor(camera: Camera, zoom: number, anchor: Vector, viewport: Viewport): Camera {
   'worklet';
   const spanRatio = getViewSpan(zoom) / getViewSpan(camera.zoom);
   const x = anchor.x + (camera.x - anchor.x) * spanRatio;
@@ -79,8 +93,10 @@ function zoomAtAnchor(camera: Camera, zoom: number, anchor: Vector): Camera {
   }
 
   // A camera that was panned inside the limit catches up gradually.
-  const deficit = getInsetDistance(camera.zoom, MAX_ANCHORED_INSET) - getRootDistance(camera);
-  const minDistance = getInsetDistance(zoom, MAX_ANCHORED_INSET) - Math.max(0, deficit) * spanRatio;
+  const deficit =
+    getInsetDistance(camera.zoom, MAX_ANCHORED_INSET, viewport) - getRootDistance(camera);
+  const minDistance =
+    getInsetDistance(zoom, MAX_ANCHORED_INSET, viewport) - Math.max(0, deficit) * spanRatio;
   const anchoredCamera = { x, y, zoom };
   return getRootDistance(anchoredCamera) < minDistance
     ? moveToDistance(anchoredCamera, minDistance)
@@ -103,21 +119,40 @@ export function pinchCamera(camera: Camera, update: PinchUpdate, viewport: Viewp
   'worklet';
   const zoom = clampToRange(camera.zoom * update.scaleChange, ZOOM_RANGE);
   if (update.outwardDirectionCents !== null && zoom > camera.zoom) {
-    return clampCamera(zoomInOutward(camera, zoom, update.outwardDirectionCents));
+    return clampCamera(zoomInOutward(camera, zoom, update.outwardDirectionCents, viewport));
   }
   const anchor = convertScreenToField(update.focalPoint, camera, viewport);
-  return clampCamera(zoomAtAnchor(camera, zoom, anchor));
+  return clampCamera(zoomAtAnchor(camera, zoom, anchor, viewport));
+}
+
+function hasEnoughDots(camera: Camera, viewport: Viewport): boolean {
+  'worklet';
+  return countOnScreenDots(INTERVAL_DOTS, camera, viewport) >= MIN_ON_SCREEN_DOT_COUNT;
+}
+
+/** Moves `camera` to the nearest part of the dense ring that has enough dots on screen. */
+function moveToDenseRing(camera: Camera, viewport: Viewport): Camera {
+  'worklet';
+  const { zoom } = camera;
+  const directionCents = getCameraDirectionCents(camera);
+  const distances = SEARCH_INSETS.map((inset) => getInsetDistance(zoom, inset, viewport));
+  const candidates = SEARCH_TURNS_CENTS.flatMap((turnCents) =>
+    distances.map((distance) => ({
+      ...getFieldPosition(directionCents + turnCents, distance),
+      zoom,
+    })),
+  );
+  return candidates.find((candidate) => hasEnoughDots(candidate, viewport)) ?? candidates[0];
 }
 
 /** Returns where the camera rests after a zoom: at a zoom level, with dots on screen. */
 export function settleCamera(camera: Camera, viewport: Viewport): Camera {
   'worklet';
   const levelCamera = clampCamera({ ...camera, zoom: getNearestZoomLevel(camera.zoom) });
-  const hasEnoughDots =
-    countOnScreenDots(INTERVAL_DOTS, levelCamera, viewport) >= MIN_ON_SCREEN_DOT_COUNT;
-  return hasEnoughDots && levelCamera.zoom > ZOOM_RANGE.min
+  if (levelCamera.zoom === ZOOM_RANGE.min) return INITIAL_CAMERA;
+  return hasEnoughDots(levelCamera, viewport)
     ? levelCamera
-    : moveToDistance(levelCamera, getInsetDistance(levelCamera.zoom, DENSE_RING_INSET));
+    : moveToDenseRing(levelCamera, viewport);
 }
 
 /** Zooms to the next power of two in `direction`, toward the dense ring. */
@@ -131,7 +166,7 @@ export function stepCameraZoom(
   const exponent = isAtLevel ? Math.log2(camera.zoom) : Math.round(Math.log2(camera.zoom));
   const nextExponent = direction === 'in' ? Math.floor(exponent) + 1 : Math.ceil(exponent) - 1;
   const zoom = clampToRange(2 ** nextExponent, ZOOM_RANGE);
-  const distances = [getRootDistance(camera), getInsetDistance(zoom, DENSE_RING_INSET)];
+  const distances = [getRootDistance(camera), getInsetDistance(zoom, DENSE_RING_INSET, viewport)];
   const distance = direction === 'in' ? Math.max(...distances) : Math.min(...distances);
   return settleCamera(moveToDistance({ ...camera, zoom }, distance), viewport);
 }

@@ -4,6 +4,11 @@ import { getNearestZoomLevel } from './zoom-levels';
 const FIELD_RADIUS_FRACTION = 0.475;
 const ZOOM_EXPONENT = 0.75;
 
+/** In a smaller field the dots of 1× touch, because they keep their screen size. */
+const MIN_FIELD_SIZE = 305;
+/** At this multiple of the viewport's height, 1× crops only the rim of background points. */
+const MAX_FIELD_OVERFLOW = 1.2;
+
 /** A fling travels as far as its release velocity would in this time. */
 const FLING_SECONDS = 0.25;
 
@@ -19,7 +24,13 @@ export interface Viewport {
 
 export const INITIAL_CAMERA: Camera = { x: 0, y: 0, zoom: 1 };
 
-/** Returns the length of the viewport's shorter side, in field units. */
+/** Returns the side of the square that the field fills at 1×, in screen points. */
+function getFieldSize({ width, height }: Viewport): number {
+  'worklet';
+  return Math.min(width, Math.max(height, Math.min(MIN_FIELD_SIZE, MAX_FIELD_OVERFLOW * height)));
+}
+
+/** Returns how many field units fit across the square that the field fills at 1×. */
 export function getViewSpan(zoom: number): number {
   'worklet';
   return 1 / (FIELD_RADIUS_FRACTION * zoom ** ZOOM_EXPONENT);
@@ -28,7 +39,7 @@ export function getViewSpan(zoom: number): number {
 /** Returns the length of one field unit, in screen points. */
 export function getFieldRadius(zoom: number, viewport: Viewport): number {
   'worklet';
-  return Math.min(viewport.width, viewport.height) / getViewSpan(zoom);
+  return getFieldSize(viewport) / getViewSpan(zoom);
 }
 
 export function convertFieldToScreen(position: Vector, camera: Camera, viewport: Viewport): Vector {

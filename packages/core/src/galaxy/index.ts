@@ -1,6 +1,7 @@
 export * from './camera';
 export * from './camera-zoom';
 export * from './field-geometry';
+export * from './field-touch';
 export * from './galaxy-dots';
 export { listIntervalPoints, type IntervalPoint } from './interval-points';
 export * from './place-labels';

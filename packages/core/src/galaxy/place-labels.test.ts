@@ -3,70 +3,75 @@ import fc from 'fast-check';
 import { GALAXY_VIEWPORTS, PHONE_VIEWPORT } from '../../test-support/galaxy';
 import { toggleDraftDegree } from '../drafts/draft-operations';
 import { EMPTY_DRAFT } from '../drafts/draft-schema';
-import { getFieldRadius } from './camera';
+import { clampCamera, INITIAL_CAMERA } from './camera';
 import { INTERVAL_DOTS, listGalaxyDots } from './galaxy-dots';
 import { placeLabels } from './place-labels';
-import { getZoomLevel } from './zoom-levels';
+import { projectDots } from './screen-dots';
 
-const LABEL = { text: '702.0', width: 34, height: 12 };
+const LABEL = { text: '702.0', width: 30, height: 12 };
 const OPTIONS = {
-  zoomLevel: 1,
   viewport: PHONE_VIEWPORT,
   touchedCents: 0,
-  measureLabel: () => LABEL,
+  labels: INTERVAL_DOTS.map(() => LABEL),
 };
-const TOP_WHEN_BELOW = 7;
 
+/** The label positions of a dot at (100, 100). */
+const BELOW = { left: 85, top: 107 };
+const ABOVE = { left: 85, top: 81 };
+const RIGHT = { left: 109, top: 94 };
+const LEFT = { left: 61, top: 94 };
+
+const zoomArbitrary = fc.integer({ min: 100, max: 1600 }).map((value) => value / 100);
 const layoutArbitrary = fc.record({
-  zoom: fc.integer({ min: 100, max: 1600 }).map((value) => value / 100),
+  centerDot: fc.constantFrom(...INTERVAL_DOTS),
+  zooms: fc.tuple(zoomArbitrary, zoomArbitrary),
   viewport: fc.constantFrom(...GALAXY_VIEWPORTS),
   selectedDots: fc.array(fc.constantFrom(...INTERVAL_DOTS), { maxLength: 30 }),
 });
 
-/** Returns the label rectangles and dot circles on screen at any `zoom`, also between levels. */
-function createLayout({ zoom, viewport, selectedDots }) {
+/** Returns the dots and labels of the second of two frames, which have one of `zooms` each. */
+function createLayout({ centerDot, zooms, viewport, selectedDots }) {
   const draft = selectedDots.reduce(
     (currentDraft, dot) => toggleDraftDegree(currentDraft, dot.degree, null),
     EMPTY_DRAFT,
   );
-  const dots = listGalaxyDots(draft, null);
-  const zoomLevel = getZoomLevel(zoom);
-  const fieldRadius = getFieldRadius(zoom, viewport);
-  const circles = dots.map((dot) => ({ ...dot, x: dot.x * fieldRadius, y: dot.y * fieldRadius }));
-  const rectangles = placeLabels(dots, { ...OPTIONS, zoomLevel, viewport }).flatMap(
-    (label, index) =>
-      label ? [{ x: circles[index].x + label.left, y: circles[index].y + label.top }] : [],
+  const [previousDots, screenDots] = zooms.map((zoom) =>
+    projectDots(listGalaxyDots(draft, null), clampCamera({ ...centerDot, zoom }), viewport),
   );
-  return { rectangles, circles: circles.filter((circle) => circle.minZoom <= zoomLevel) };
+  const options = { ...OPTIONS, viewport };
+  const previousLabels = placeLabels(previousDots, options, []);
+  return { screenDots, labels: placeLabels(screenDots, options, previousLabels) };
 }
 
-/** Builds dots of radius 5 at the given offsets from the root, in screen points at 1×. */
-function buildDots(offsets: [number, number][]) {
-  const fieldRadius = getFieldRadius(1, PHONE_VIEWPORT);
-  return offsets.map(([x, y], index) => ({
-    ...INTERVAL_DOTS[index],
-    x: x / fieldRadius,
-    y: y / fieldRadius,
-    radius: 5,
-  }));
+/** Builds dots of radius 5 at the given screen positions, most consonant first. */
+function buildDots(...positions: number[][]) {
+  return positions.map(([x, y], dotIndex) => {
+    return { x, y, radius: 5, dot: { ...INTERVAL_DOTS[dotIndex], radius: 5 }, dotIndex };
+  });
+}
+
+function getDistanceToLabel({ x, y }, { left, top }) {
+  return Math.hypot(
+    Math.max(0, left - x, x - left - LABEL.width),
+    Math.max(0, top - y, y - top - LABEL.height),
+  );
 }
 
 test('labels never overlap each other', () => {
-  const { abs } = Math;
   fc.assert(
     fc.property(layoutArbitrary, (layout) => {
-      const { rectangles } = createLayout(layout);
+      const { labels } = createLayout(layout);
 
-      const overlappingRectangles = rectangles.filter((first) =>
-        rectangles.some(
+      const overlappingLabels = labels.filter((first) =>
+        labels.some(
           (second) =>
             first !== second &&
-            abs(first.x - second.x) < LABEL.width &&
-            abs(first.y - second.y) < LABEL.height,
+            Math.abs(first.left - second.left) < LABEL.width &&
+            Math.abs(first.top - second.top) < LABEL.height,
         ),
       );
 
-      expect(overlappingRectangles).toEqual([]);
+      expect(overlappingLabels).toEqual([]);
     }),
   );
 });
@@ -74,48 +79,77 @@ test('labels never overlap each other', () => {
 test('labels never cover a dot', () => {
   fc.assert(
     fc.property(layoutArbitrary, (layout) => {
-      const { rectangles, circles } = createLayout(layout);
+      const { screenDots, labels } = createLayout(layout);
 
-      const coveredCircles = circles.filter(({ x, y, radius }) =>
-        rectangles.some(
-          (label) =>
-            x + radius > label.x &&
-            x - radius < label.x + LABEL.width &&
-            y + radius > label.y &&
-            y - radius < label.y + LABEL.height,
-        ),
+      const coveredDots = screenDots.filter((screenDot) =>
+        labels.some((label) => getDistanceToLabel(screenDot, label) < screenDot.radius),
       );
 
-      expect(coveredCircles).toEqual([]);
+      expect(coveredDots).toEqual([]);
+    }),
+  );
+});
+
+test('the screen edge never cuts a label', () => {
+  fc.assert(
+    fc.property(layoutArbitrary, (layout) => {
+      const { width, height } = layout.viewport;
+
+      const cutLabels = createLayout(layout).labels.filter(
+        ({ left, top }) =>
+          left < 0 || top < 0 || left + LABEL.width > width || top + LABEL.height > height,
+      );
+
+      expect(cutLabels).toEqual([]);
     }),
   );
 });
 
 test.each(GALAXY_VIEWPORTS)('all six dots are labelled at 1× on $width×$height', (viewport) => {
-  const labels = placeLabels(INTERVAL_DOTS, { ...OPTIONS, viewport });
+  const screenDots = projectDots(INTERVAL_DOTS, INITIAL_CAMERA, viewport);
 
-  expect(labels.filter(Boolean)).toHaveLength(6);
+  expect(placeLabels(screenDots, { ...OPTIONS, viewport }, [])).toHaveLength(6);
 });
 
 // prettier-ignore
 test.each([
-  ['below', [], { left: -17, top: TOP_WHEN_BELOW }],
-  ['above', [[0, 16]], { left: -17, top: -19 }],
-  ['right', [[0, 16], [0, -16]], { left: 9.5, top: -6 }],
-  ['left', [[0, 16], [0, -16], [30, 0]], { left: -43.5, top: -6 }],
-])('a label goes %s when the preferred sides are taken', (_side, obstacles, expectedOffset) => {
-  const [label] = placeLabels(buildDots([[0, 0], ...obstacles]), OPTIONS);
+  ['below', [], BELOW],
+  ['above', [[100, 116]], ABOVE],
+  ['right', [[100, 116], [100, 84]], RIGHT],
+  ['left', [[100, 116], [100, 84], [130, 100]], LEFT],
+])('a label goes %s when the preferred sides are taken', (_side, obstacles, expectedPosition) => {
+  const [label] = placeLabels(buildDots([100, 100], ...obstacles), OPTIONS, []);
 
-  expect(label).toMatchObject(expectedOffset);
+  expect(label).toMatchObject(expectedPosition);
+});
+
+test('a label below a dot at the screen edge shifts onto the screen', () => {
+  const [label] = placeLabels(buildDots([4, 100]), OPTIONS, []);
+
+  expect(label).toMatchObject({ left: 2, top: BELOW.top });
+});
+
+test('a label goes left when the right side is off screen', () => {
+  const options = { ...OPTIONS, viewport: { width: 110, height: 200 } };
+
+  const [label] = placeLabels(buildDots([100, 100], [100, 116], [100, 84]), options, []);
+
+  expect(label).toMatchObject(LEFT);
+});
+
+test('a label keeps its side when a preferred side becomes free', () => {
+  const previousLabels = placeLabels(buildDots([100, 100], [100, 116]), OPTIONS, []);
+
+  const [label] = placeLabels(buildDots([100, 100]), OPTIONS, previousLabels);
+
+  expect(label).toMatchObject(ABOVE);
 });
 
 test('the touched dot is labelled before a more consonant neighbour', () => {
-  const dots = buildDots([
-    [0, 0],
-    [20, 0],
-  ]);
+  const screenDots = buildDots([80, 100], [100, 100]);
+  const { dot } = screenDots[1];
 
-  const labels = placeLabels(dots, { ...OPTIONS, touchedCents: dots[1].degree.cents });
+  const [label] = placeLabels(screenDots, { ...OPTIONS, touchedCents: dot.degree.cents }, []);
 
-  expect(labels[1].top).toBe(TOP_WHEN_BELOW);
+  expect(label).toMatchObject({ dot, ...BELOW });
 });

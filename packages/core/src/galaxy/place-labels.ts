@@ -1,10 +1,21 @@
-import { BoxIndex, type AnchoredBox } from './box-index';
-import { getFieldRadius, type Viewport } from './camera';
+import { addBox, createBoxIndex, hasCollision, type Box, type BoxIndex } from './box-index';
+import type { Viewport } from './camera';
 import { SELECTION_RING, type GalaxyDot } from './galaxy-dots';
-import { getNextZoomLevel } from './zoom-levels';
+import { isOnScreen, type ScreenDot } from './screen-dots';
 
 const DOT_GAP = 2;
-const HORIZONTAL_PADDING = 2.5;
+const HORIZONTAL_PADDING = 2;
+const LABEL_MARGIN = 0.5;
+/** With `LABEL_MARGIN`, just under `DOT_GAP`, so that a label is nearest to its own dot. */
+const DOT_MARGIN = 1.4;
+
+/** Below, above, right and left, in order of preference. */
+const LABEL_SIDES = [
+  { x: 0, y: 1 },
+  { x: 0, y: -1 },
+  { x: 1, y: 0 },
+  { x: -1, y: 0 },
+];
 
 export interface MeasuredLabel {
   text: string;
@@ -13,90 +24,112 @@ export interface MeasuredLabel {
 }
 
 export interface PlacedLabel {
+  dot: GalaxyDot;
   text: string;
-  /** From the centre of the dot to the top-left corner of the text, in screen points. */
+  /** The top-left corner of the text, in screen points. */
   left: number;
   top: number;
-  width: number;
+  sideIndex: number;
 }
 
 interface LabelOptions {
-  zoomLevel: number;
   viewport: Viewport;
+  /** Indexed by `ScreenDot.dotIndex`. */
+  labels: readonly MeasuredLabel[];
   touchedCents: number;
-  measureLabel: (cents: number) => MeasuredLabel;
 }
 
-function createDotBox(dot: GalaxyDot, fieldRadius: number): AnchoredBox {
-  const radius = dot.radius + (dot.isSelected ? SELECTION_RING.offset + SELECTION_RING.width : 0);
-  return {
-    anchorX: dot.x * fieldRadius,
-    anchorY: dot.y * fieldRadius,
-    offsetX: 0,
-    offsetY: 0,
-    halfWidth: radius,
-    halfHeight: radius,
-  };
+/** Uses the full radius of a growing dot, so that its growth displaces no label. */
+function getOuterRadius(dot: GalaxyDot): number {
+  'worklet';
+  return dot.radius + (dot.isSelected ? SELECTION_RING.offset + SELECTION_RING.width : 0);
 }
 
-/** Below, above, right and left, in order of preference. */
-const LABEL_DIRECTIONS = [
-  { x: 0, y: 1 },
-  { x: 0, y: -1 },
-  { x: 1, y: 0 },
-  { x: -1, y: 0 },
-];
-
-/** Adds `label` to `boxIndex` on the first free side of `dotBox`, or returns `null`. */
+/** Adds the label of `screenDot` to `boxIndex`, or returns `null` if that side has no room. */
 function placeLabel(
-  label: MeasuredLabel,
-  dotBox: AnchoredBox,
+  screenDot: ScreenDot,
+  sideIndex: number,
   boxIndex: BoxIndex,
+  { viewport, labels }: LabelOptions,
 ): PlacedLabel | null {
-  const { anchorX, anchorY } = dotBox;
-  const halfWidth = label.width / 2 + HORIZONTAL_PADDING;
-  const halfHeight = label.height / 2;
-  for (const direction of LABEL_DIRECTIONS) {
-    const offsetX = direction.x * (dotBox.halfWidth + DOT_GAP + halfWidth);
-    const offsetY = direction.y * (dotBox.halfHeight + DOT_GAP + halfHeight);
-    const box = { anchorX, anchorY, offsetX, offsetY, halfWidth, halfHeight };
-    if (boxIndex.hasCollision(box)) continue;
-    boxIndex.addBox(box);
-    return {
-      text: label.text,
-      left: offsetX - label.width / 2,
-      top: offsetY - halfHeight,
-      width: label.width,
-    };
+  'worklet';
+  const { dot, dotIndex } = screenDot;
+  const { text, width, height } = labels[dotIndex];
+  const side = LABEL_SIDES[sideIndex];
+  const halfWidth = width / 2 + HORIZONTAL_PADDING;
+  const halfHeight = height / 2;
+  const edgeDistance = getOuterRadius(dot) + DOT_GAP;
+  const preferredX = screenDot.x + side.x * (edgeDistance + halfWidth);
+  const y = screenDot.y + side.y * (edgeDistance + halfHeight);
+  if (y < halfHeight || y > viewport.height - halfHeight) return null;
+  // A label cut by the screen edge would read as another pitch: 617.5 as 17.5.
+  const x = Math.max(halfWidth, Math.min(viewport.width - halfWidth, preferredX));
+
+  const box: Box = { x, y, halfWidth, halfHeight, margin: LABEL_MARGIN };
+  if (hasCollision(boxIndex, box)) return null;
+  addBox(boxIndex, box);
+  return { dot, text, left: x - width / 2, top: y - halfHeight, sideIndex };
+}
+
+/** Returns the full-size dots on screen in three groups: touched, selected and the rest. */
+function groupByPriority(screenDots: readonly ScreenDot[], options: LabelOptions): ScreenDot[][] {
+  'worklet';
+  const touchedDots: ScreenDot[] = [];
+  const selectedDots: ScreenDot[] = [];
+  const otherDots: ScreenDot[] = [];
+  for (const screenDot of screenDots) {
+    const { dot, radius } = screenDot;
+    if (radius < dot.radius || !isOnScreen(screenDot, options.viewport)) continue;
+    if (dot.degree.cents === options.touchedCents) touchedDots.push(screenDot);
+    else if (dot.isSelected) selectedDots.push(screenDot);
+    else otherDots.push(screenDot);
   }
-  return null;
+  return [touchedDots, selectedDots, otherDots];
 }
 
 /**
- * Returns the label of each of `dots`, or `null` where the dot is hidden or no label fits. The
- * touched dot is labelled first, then the others in order. From `zoomLevel` up to the next level,
- * no label overlaps another label or a dot of `zoomLevel`.
+ * Returns the labels that fit on screen without overlapping a dot or each other. Each of
+ * `previousLabels` keeps its side while that has room, so that labels stay still as the view moves.
  */
 export function placeLabels(
-  dots: readonly GalaxyDot[],
-  { zoomLevel, viewport, touchedCents, measureLabel }: LabelOptions,
-): (PlacedLabel | null)[] {
-  const fieldRadius = getFieldRadius(zoomLevel, viewport);
-  const maxScale = getFieldRadius(getNextZoomLevel(zoomLevel), viewport) / fieldRadius;
-  const boxIndex = new BoxIndex(maxScale);
-
-  const queue: { dotIndex: number; dotBox: AnchoredBox }[] = [];
-  dots.forEach((dot, dotIndex) => {
-    if (dot.minZoom > zoomLevel) return;
-    const dotBox = createDotBox(dot, fieldRadius);
-    boxIndex.addBox(dotBox);
-    if (dot.degree.cents === touchedCents) queue.unshift({ dotIndex, dotBox });
-    else queue.push({ dotIndex, dotBox });
-  });
-
-  const labels = new Array<PlacedLabel | null>(dots.length).fill(null);
-  for (const { dotIndex, dotBox } of queue) {
-    labels[dotIndex] = placeLabel(measureLabel(dots[dotIndex].degree.cents), dotBox, boxIndex);
+  screenDots: readonly ScreenDot[],
+  options: LabelOptions,
+  previousLabels: readonly PlacedLabel[],
+): PlacedLabel[] {
+  'worklet';
+  const boxIndex = createBoxIndex(options.viewport.height);
+  for (const { x, y, dot } of screenDots) {
+    addBox(boxIndex, {
+      x,
+      y,
+      halfWidth: 0,
+      halfHeight: 0,
+      margin: getOuterRadius(dot) + DOT_MARGIN,
+    });
   }
-  return labels;
+  const sideIndicesByCents = new Map<number, number>();
+  for (const { dot, sideIndex } of previousLabels) {
+    sideIndicesByCents.set(dot.degree.cents, sideIndex);
+  }
+
+  const placedLabels: PlacedLabel[] = [];
+  function trySide(screenDot: ScreenDot, sideIndex: number): boolean {
+    const label = placeLabel(screenDot, sideIndex, boxIndex, options);
+    if (label !== null) placedLabels.push(label);
+    return label !== null;
+  }
+
+  for (const group of groupByPriority(screenDots, options)) {
+    const remainingDots: ScreenDot[] = [];
+    for (const screenDot of group) {
+      const sideIndex = sideIndicesByCents.get(screenDot.dot.degree.cents);
+      if (sideIndex === undefined || !trySide(screenDot, sideIndex)) remainingDots.push(screenDot);
+    }
+    for (const screenDot of remainingDots) {
+      for (let sideIndex = 0; sideIndex < LABEL_SIDES.length; sideIndex += 1) {
+        if (trySide(screenDot, sideIndex)) break;
+      }
+    }
+  }
+  return placedLabels;
 }

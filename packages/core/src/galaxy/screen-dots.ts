@@ -5,8 +5,8 @@ import { getNextZoomLevel, getZoomLevel } from './zoom-levels';
 
 const MAX_TAP_EDGE_DISTANCE = 22;
 
-/** A dot this far outside the viewport can still reach into it with its glow or label. */
-const CULLING_MARGIN = 64;
+/** A dot this many radii outside the viewport can still reach into it with its glow or ring. */
+const CULLING_MARGIN_RADII = 3;
 
 /** A dot as it is drawn. `x`, `y` and `radius` are in screen points. */
 export interface ScreenDot extends Vector {
@@ -38,12 +38,18 @@ export function projectDots(
     if (dot.minZoom > upperLevel) continue;
     const x = root.x + dot.x * fieldRadius;
     const y = root.y + dot.y * fieldRadius;
-    if (x < -CULLING_MARGIN || x > viewport.width + CULLING_MARGIN) continue;
-    if (y < -CULLING_MARGIN || y > viewport.height + CULLING_MARGIN) continue;
+    const margin = CULLING_MARGIN_RADII * dot.radius;
+    if (x < -margin || x > viewport.width + margin) continue;
+    if (y < -margin || y > viewport.height + margin) continue;
     const growth = dot.minZoom <= zoom ? 1 : (zoom - zoomLevel) / (dot.minZoom - zoomLevel);
     screenDots.push({ x, y, radius: dot.radius * growth, dot, dotIndex });
   }
   return screenDots;
+}
+
+export function isOnScreen({ x, y }: Vector, viewport: Viewport): boolean {
+  'worklet';
+  return x >= 0 && x <= viewport.width && y >= 0 && y <= viewport.height;
 }
 
 /** Counts the visible dots whose centre is inside the viewport. */
@@ -53,9 +59,7 @@ export function countOnScreenDots(
   viewport: Viewport,
 ): number {
   'worklet';
-  return projectDots(dots, camera, viewport).filter(
-    ({ x, y }) => x >= 0 && x <= viewport.width && y >= 0 && y <= viewport.height,
-  ).length;
+  return projectDots(dots, camera, viewport).filter((dot) => isOnScreen(dot, viewport)).length;
 }
 
 /** Returns the dot whose edge is nearest to `point`, or `null` if none is near enough to tap. */

@@ -1,80 +1,45 @@
-import {
-  listIntervalPoints,
-  stepCameraZoom,
-  ZOOM_RANGE,
-  type Camera,
-  type Viewport,
-} from '@kleisma/core';
-import { useNavigation } from '@react-navigation/native';
+import type { Camera, Viewport } from '@kleisma/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { Button } from '../../components/button';
-import { IconButton } from '../../components/icon-button';
-import { Stepper } from '../../components/stepper';
-import { useHelpProps } from '../../hooks/use-help-props';
-import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
-import { animateCamera } from './animate-camera';
-import { Minimap } from './minimap';
-import { useZoomLevel } from './use-zoom-level';
+import { FieldButtons } from './field-buttons';
+import { PinchReadout } from './pinch-readout';
 
-const MAX_ZOOM_WITHOUT_MINIMAP = 2;
+/** On a shorter screen, floating buttons would cover the dots to which a zoom leads. */
+const MIN_FLOATING_SCREEN_HEIGHT = 700;
 
-const STYLES = StyleSheet.create({ row: { pointerEvents: 'box-none' } });
+const STYLES = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
+  readout: { position: 'absolute', alignSelf: 'center', pointerEvents: 'none' },
+});
 
 interface FieldControlsProps {
   camera: SharedValue<Camera>;
-  viewport: Viewport;
+  isPinching: SharedValue<boolean>;
+  /** `null` until the field has been measured. */
+  viewport: Viewport | null;
 }
 
-/** The minimap, interval count, legend button and zoom buttons, which float above the canvas. */
-export function FieldControls({ camera, viewport }: FieldControlsProps): ReactElement {
-  const { t } = useTranslation('galaxy');
-  const navigation = useNavigation();
-  const isNarrowScreen = useIsNarrowScreen();
-  const listHelpProps = useHelpProps(t('intervalList.help'));
-  const zoomLevel = useZoomLevel(camera);
-  const intervalCount = listIntervalPoints(zoomLevel).length;
-  const intervalCountText = t('intervalCount', { count: intervalCount });
-
-  function stepZoom(requestedZoom: number): void {
-    const direction = requestedZoom > zoomLevel ? 'in' : 'out';
-    animateCamera(camera, stepCameraZoom(camera.get(), direction, viewport), 'move');
-  }
+/**
+ * The row of buttons over the field's bottom edge, or below it on a short screen. During a pinch
+ * the readout replaces the buttons.
+ */
+export function FieldControls({ camera, isPinching, viewport }: FieldControlsProps): ReactElement {
+  const isFloating = useSafeAreaFrame().height >= MIN_FLOATING_SCREEN_HEIGHT;
+  const buttonsStyle = useAnimatedStyle(() => ({ opacity: isPinching.get() ? 0 : 1 }));
+  const readoutStyle = useAnimatedStyle(() => ({ opacity: isPinching.get() ? 1 : 0 }));
+  const layoutClasses = isFloating ? '-mt-[58px] h-[58px]' : 'h-[51px] border-t border-divider';
 
   return (
-    <>
-      {zoomLevel > MAX_ZOOM_WITHOUT_MINIMAP && (
-        <View className="absolute right-4 top-3">
-          <Minimap camera={camera} viewport={viewport} />
-        </View>
-      )}
-      <View style={STYLES.row} className="absolute inset-x-4 bottom-2.5 flex-row gap-1.5">
-        <Button
-          icon="list"
-          label={isNarrowScreen ? t('shortIntervalCount', { intervalCount }) : intervalCountText}
-          aria-label={intervalCountText}
-          onPress={() => navigation.navigate('IntervalList', { zoom: zoomLevel })}
-          className="shrink"
-          {...listHelpProps}
-        />
-        <IconButton
-          icon="help-circle"
-          label={t('legend.title')}
-          onPress={() => navigation.navigate('GalaxyLegend')}
-          className="mr-auto"
-        />
-        <Stepper
-          label={t('zoom.label')}
-          value={zoomLevel}
-          valueText={t('zoom.value', { zoom: zoomLevel })}
-          range={ZOOM_RANGE}
-          helpText={t('zoom.help')}
-          onChange={stepZoom}
-        />
-      </View>
-    </>
+    <View style={STYLES.container} className={`justify-center px-4 ${layoutClasses}`}>
+      <Animated.View pointerEvents="box-none" style={buttonsStyle}>
+        {viewport && <FieldButtons camera={camera} isPinching={isPinching} viewport={viewport} />}
+      </Animated.View>
+      <Animated.View style={[STYLES.readout, readoutStyle]}>
+        <PinchReadout camera={camera} />
+      </Animated.View>
+    </View>
   );
 }

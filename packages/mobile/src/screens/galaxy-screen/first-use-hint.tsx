@@ -1,3 +1,4 @@
+import type { Viewport } from '@kleisma/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,10 +9,20 @@ import { Icon } from '../../components/icon';
 import { IconButton } from '../../components/icon-button';
 import { GALAXY_GESTURES } from './galaxy-gestures';
 
-export function FirstUseHint({ onDismiss }: { onDismiss: () => void }): ReactElement {
+/** In a shorter field, the top left corner is too near the 7/4 dot. */
+const MIN_LEFT_ALIGNED_HEIGHT = 300;
+
+interface FirstUseHintProps {
+  viewport: Viewport;
+  onDismiss: () => void;
+}
+
+export function FirstUseHint({ viewport, onDismiss }: FirstUseHintProps): ReactElement {
   const { t } = useTranslation('galaxy');
+  const positionClasses =
+    viewport.height < MIN_LEFT_ALIGNED_HEIGHT ? 'mx-1 mt-1 self-end' : 'mx-4 mt-3 self-start';
   return (
-    <Card className="mx-4 mt-3 flex-row items-start self-start pl-3">
+    <Card className={`flex-row items-start pl-3 ${positionClasses}`}>
       <View className="shrink gap-0.5 py-2">
         {GALAXY_GESTURES.map(({ gestureName, icon }) => (
           <View key={gestureName} className="flex-row items-center gap-2">

@@ -1,10 +1,17 @@
 import { createDraftFromScale, getBuiltInScale } from '@kleisma/core';
 import { buildDraft } from '@kleisma/core/test-support/galaxy';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { listHeldFrequenciesHz } from '../../../test-support/engine-calls';
-import { getDotPoint, listTrayDegrees, tapDot } from '../../../test-support/galaxy';
+import {
+  finalizeGesture,
+  getDotPoint,
+  listTrayDegrees,
+  moveFingers,
+  pressFingers,
+  releaseFingers,
+  tapDot,
+} from '../../../test-support/galaxy';
 import { pressControl, renderApp } from '../../../test-support/render-app';
 import { listRenderedViews } from '../../../test-support/rendered-views';
 import { createTestServices } from '../../../test-support/test-services';
@@ -14,15 +21,12 @@ function renderGalaxy(draft = buildDraft({ pitches: [] })) {
 }
 
 async function holdDot(ratio) {
-  const { handlers } = getByGestureTestId('galaxy-long-press');
-  await act(async () => handlers.onStart(getDotPoint(ratio)));
+  await pressFingers([getDotPoint(ratio)]);
+  await act(async () => jest.advanceTimersByTime(400));
 }
 
-async function sendPinchChange(scaleChange) {
-  await act(async () => {
-    getByGestureTestId('galaxy-pinch').handlers.onChange({ scaleChange });
-    jest.advanceTimersByTime(50);
-  });
+function listPinchPoints(span) {
+  return [-span / 2, span / 2].map((offset) => ({ x: 195 + offset, y: 220 }));
 }
 
 function listRowRatios() {
@@ -78,9 +82,41 @@ describe('the field', () => {
     const { audioEngine } = await renderGalaxy();
     await holdDot('3/2');
 
-    await act(async () => getByGestureTestId('galaxy-long-press').handlers.onEnd());
+    await releaseFingers();
 
     expect(listHeldFrequenciesHz(audioEngine)).toEqual([]);
+  });
+
+  test('a long press leaves the draft unchanged', async () => {
+    await renderGalaxy();
+    await holdDot('3/2');
+
+    await releaseFingers();
+
+    expect(listTrayDegrees()).toEqual([]);
+  });
+
+  test.each([
+    ['a drag', () => moveFingers([{ x: 0, y: 0 }])],
+    ['a second finger', () => pressFingers(listPinchPoints(50))],
+    ['a cancelled touch', finalizeGesture],
+  ])('%s releases a held interval', async (_cause, interruptPress) => {
+    const { audioEngine } = await renderGalaxy();
+    await holdDot('3/2');
+
+    await interruptPress();
+
+    expect(listHeldFrequenciesHz(audioEngine)).toEqual([]);
+  });
+
+  test('a pinch that starts on a dot does not add it', async () => {
+    await renderGalaxy();
+    await pressFingers([getDotPoint('3/2')]);
+
+    await pressFingers([getDotPoint('3/2'), getDotPoint('5/4')]);
+    await releaseFingers();
+
+    expect(listTrayDegrees()).toEqual([]);
   });
 
   test('leaving the tab releases a held interval', async () => {
@@ -100,15 +136,24 @@ describe('the field', () => {
     expect(screen.getByText(/^A scale holds up to 72 notes/)).toBeOnTheScreen();
   });
 
-  test('a pinch re-renders only when it reaches another zoom level', async () => {
+  test('a pinch across zoom levels re-renders nothing', async () => {
     await renderGalaxy();
-    await sendPinchChange(1.01);
+    await pressFingers(listPinchPoints(50));
+    await moveFingers(listPinchPoints(51));
 
-    const viewsWithinLevel = await listRenderedViews(() => sendPinchChange(1.2));
-    await sendPinchChange(1.2);
+    const renderedViews = await listRenderedViews(() => moveFingers(listPinchPoints(200)));
 
-    expect(viewsWithinLevel.length).toBe(0);
-    expect(screen.getByText('1.25×')).toBeOnTheScreen();
+    expect(renderedViews.length).toBe(0);
+  });
+
+  test('the end of a pinch updates the interval count', async () => {
+    await renderGalaxy();
+    await pressFingers(listPinchPoints(50));
+    await moveFingers(listPinchPoints(200));
+
+    await releaseFingers();
+
+    expect(await screen.findByText('80 intervals')).toBeOnTheScreen();
   });
 
   test('the zoom button raises the interval count', async () => {

@@ -10,6 +10,7 @@ import { FieldControls } from './field-controls';
 import { FirstUseHint } from './first-use-hint';
 import { GalaxyField } from './galaxy-field';
 import { IntervalReadout } from './interval-readout';
+import { MinimapOverlay } from './minimap-overlay';
 import { DraftTray } from './tray/draft-tray';
 import { useDotHighlight } from './use-dot-highlight';
 
@@ -19,6 +20,7 @@ export function GalaxyScreen(): ReactElement {
   const isHintDismissed = useSetting('isGalaxyHintDismissed');
   const updateSettings = useUpdateSettings();
   const camera = useSharedValue(INITIAL_CAMERA);
+  const isPinching = useSharedValue(false);
   const highlight = useDotHighlight();
   const sourceScaleId = useStudio((data) => data.draft.sourceScaleId);
 
@@ -42,19 +44,26 @@ export function GalaxyScreen(): ReactElement {
         {viewport && (
           <GalaxyField
             camera={camera}
+            isPinching={isPinching}
             viewport={viewport}
             highlight={highlight}
             touchedCents={touchedDegree.cents}
             onTouchDegree={showDegree}
           />
         )}
-        {viewport && <FieldControls camera={camera} viewport={viewport} />}
+        {viewport && <MinimapOverlay camera={camera} isPinching={isPinching} viewport={viewport} />}
         {isHintDismissed ? (
           <IntervalReadout degree={touchedDegree} />
         ) : (
-          <FirstUseHint onDismiss={() => updateSettings({ isGalaxyHintDismissed: true })} />
+          viewport && (
+            <FirstUseHint
+              viewport={viewport}
+              onDismiss={() => updateSettings({ isGalaxyHintDismissed: true })}
+            />
+          )
         )}
       </View>
+      <FieldControls camera={camera} isPinching={isPinching} viewport={viewport} />
       <DraftTray highlight={highlight} onTouchDegree={showDegree} />
     </View>
   );

@@ -10,15 +10,20 @@ import {
 } from '@kleisma/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { getPitchColor } from '../../theme/pitch-color';
 import { COLORS } from '../../theme/tokens';
 import { animateCamera } from './animate-camera';
 
+const PIXEL_RATIO = PixelRatio.get();
 const SIZE = 68;
 const CENTER = SIZE / 2;
 /** The length of one field unit on the minimap. */
@@ -41,6 +46,11 @@ const STYLES = StyleSheet.create({
   viewFrame: { position: 'absolute', borderColor: COLORS.accent, borderRadius: 3, borderWidth: 1 },
 });
 
+function roundToPixel(length: number): number {
+  'worklet';
+  return Math.round(length * PIXEL_RATIO) / PIXEL_RATIO;
+}
+
 interface MinimapProps {
   camera: SharedValue<Camera>;
   viewport: Viewport;
@@ -50,15 +60,17 @@ interface MinimapProps {
 export const Minimap = memo(function Minimap({ camera, viewport }: MinimapProps): ReactElement {
   const { t } = useTranslation('galaxy');
 
-  const viewFrameStyle = useAnimatedStyle(() => {
-    const { x, y, zoom } = camera.get();
-    const scale = MAP_RADIUS / getFieldRadius(zoom, viewport);
-    return {
-      width: viewport.width * scale,
-      height: viewport.height * scale,
-      transform: [{ translateX: x * MAP_RADIUS }, { translateY: y * MAP_RADIUS }],
-    };
-  });
+  // Most frames move the view frame by less than a pixel. Rounding skips their layout and style.
+  const scale = useDerivedValue(() => MAP_RADIUS / getFieldRadius(camera.get().zoom, viewport));
+  const width = useDerivedValue(() => Math.round(viewport.width * scale.get()));
+  const height = useDerivedValue(() => Math.round(viewport.height * scale.get()));
+  const offsetX = useDerivedValue(() => roundToPixel(camera.get().x * MAP_RADIUS));
+  const offsetY = useDerivedValue(() => roundToPixel(camera.get().y * MAP_RADIUS));
+  const viewFrameStyle = useAnimatedStyle(() => ({
+    width: width.get(),
+    height: height.get(),
+    transform: [{ translateX: offsetX.get() }, { translateY: offsetY.get() }],
+  }));
 
   const tapGesture = Gesture.Tap().onStart((event) => {
     const target = clampCamera({

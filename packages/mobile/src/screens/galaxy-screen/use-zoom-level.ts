@@ -3,13 +3,16 @@ import { useState } from 'react';
 import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-/** Returns the camera's zoom level. The caller re-renders when the level changes, not per frame. */
-export function useZoomLevel(camera: SharedValue<Camera>): number {
+/** Returns the camera's zoom level. A pinch re-renders the caller only when the fingers lift. */
+export function useZoomLevel(
+  camera: SharedValue<Camera>,
+  isPinching: SharedValue<boolean>,
+): number {
   const [zoomLevel, setZoomLevel] = useState(INITIAL_CAMERA.zoom);
   useAnimatedReaction(
-    () => getZoomLevel(camera.get().zoom),
+    () => (isPinching.get() ? null : getZoomLevel(camera.get().zoom)),
     (level, previousLevel) => {
-      if (level !== previousLevel) scheduleOnRN(setZoomLevel, level);
+      if (level !== null && level !== previousLevel) scheduleOnRN(setZoomLevel, level);
     },
   );
   return zoomLevel;

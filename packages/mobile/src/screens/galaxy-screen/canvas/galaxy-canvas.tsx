@@ -1,12 +1,12 @@
-import { placeLabels, type Camera, type GalaxyDot, type Viewport } from '@kleisma/core';
+import { INITIAL_CAMERA, type Camera, type GalaxyDot, type Viewport } from '@kleisma/core';
 import { Canvas, Picture } from '@shopify/react-native-skia';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { useDerivedValue, useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import type { DotHighlight } from '../use-dot-highlight';
-import { useZoomLevel } from '../use-zoom-level';
-import { getBackgroundPicture } from './background-picture';
-import { recordFrame, type GalaxyScene } from './record-frame';
+import { recordFrame, type GalaxyScene, type LabelLayout } from './record-frame';
+import { createSpoke } from './spokes';
+import { useBackgroundPictures } from './use-background-pictures';
 import { useLabelFont } from './use-label-font';
 
 interface GalaxyCanvasProps {
@@ -25,26 +25,30 @@ export function GalaxyCanvas({
   highlight: { highlightedCents, intensity },
   touchedCents,
 }: GalaxyCanvasProps): ReactElement {
-  const zoomLevel = useZoomLevel(camera);
+  const backgrounds = useBackgroundPictures();
   const labelFont = useLabelFont();
   const scene = useSharedValue<GalaxyScene | null>(null);
+  // It is mutated and never set, because setting it would record another frame.
+  const labelLayout = useSharedValue<LabelLayout>({ zoom: INITIAL_CAMERA.zoom, labels: [] });
 
   useEffect(() => {
     if (labelFont === null) return;
-    const { font, measureLabel } = labelFont;
+    const { glyphs, measureLabel } = labelFont;
     scene.set({
       viewport,
-      background: getBackgroundPicture(zoomLevel),
       dots,
-      selectedDots: dots.filter((dot) => dot.isSelected),
-      labels: placeLabels(dots, { zoomLevel, viewport, touchedCents, measureLabel }),
-      font,
+      spokes: dots.filter((dot) => dot.isSelected).map(createSpoke),
+      labels: dots.map((dot) => measureLabel(dot.degree.cents)),
+      glyphs,
+      touchedCents,
     });
-  }, [dots, labelFont, scene, touchedCents, viewport, zoomLevel]);
+  }, [dots, labelFont, scene, touchedCents, viewport]);
 
   const picture = useDerivedValue(() =>
     recordFrame(scene.get(), {
       camera: camera.get(),
+      backgrounds: backgrounds.get(),
+      labelLayout: labelLayout.get(),
       highlightedCents: highlightedCents.get(),
       highlightIntensity: intensity.get(),
     }),
