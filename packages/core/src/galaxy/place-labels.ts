@@ -6,8 +6,6 @@ import { isOnScreen, type ScreenDot } from './screen-dots';
 const DOT_GAP = 2;
 const HORIZONTAL_PADDING = 2;
 const LABEL_MARGIN = 0.5;
-/** With `LABEL_MARGIN`, just under `DOT_GAP`, so that a label is nearest to its own dot. */
-const DOT_MARGIN = 1.4;
 
 /** Below, above, right and left, in order of preference. */
 const LABEL_SIDES = [
@@ -65,7 +63,15 @@ function placeLabel(
   // A label cut by the screen edge would read as another pitch: 617.5 as 17.5.
   const x = Math.max(halfWidth, Math.min(viewport.width - halfWidth, preferredX));
 
-  const box: Box = { x, y, halfWidth, halfHeight, margin: LABEL_MARGIN };
+  // A gap on the far side too keeps a label between two dots nearer to its own.
+  const extension = (side.y * DOT_GAP) / 2;
+  const box: Box = {
+    x,
+    y: y + extension,
+    halfWidth,
+    halfHeight: halfHeight + Math.abs(extension),
+    margin: LABEL_MARGIN,
+  };
   if (hasCollision(boxIndex, box)) return null;
   addBox(boxIndex, box);
   return { dot, text, left: x - width / 2, top: y - halfHeight, sideIndex };
@@ -99,13 +105,7 @@ export function placeLabels(
   'worklet';
   const boxIndex = createBoxIndex(options.viewport.height);
   for (const { x, y, dot } of screenDots) {
-    addBox(boxIndex, {
-      x,
-      y,
-      halfWidth: 0,
-      halfHeight: 0,
-      margin: getOuterRadius(dot) + DOT_MARGIN,
-    });
+    addBox(boxIndex, { x, y, halfWidth: 0, halfHeight: 0, margin: getOuterRadius(dot) });
   }
   const sideIndicesByCents = new Map<number, number>();
   for (const { dot, sideIndex } of previousLabels) {
