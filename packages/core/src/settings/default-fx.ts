@@ -5,7 +5,8 @@ import type { FxState } from './settings-schema';
 export const DEFAULT_FX: FxState = {
   cutoffHz: FX_RANGES.cutoffHz.max,
   resonance: 0,
-  reverbSize: 0.4,
+  // Exactly the hall: a size between two rooms runs a second convolver.
+  reverbSize: 0.5,
   reverbMix: 0.18,
   delayMs: 300,
   delayFeedback: 0,

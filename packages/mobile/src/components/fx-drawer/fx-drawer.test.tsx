@@ -84,7 +84,7 @@ test('a drag gives one haptic on touch and one at the end of an axis', async () 
 
 test.each([
   ['Filter Cutoff', 'decrement', '13.7 kHz'],
-  ['Reverb Size', 'increment', 'Hall, 45%'],
+  ['Reverb Size', 'increment', 'Hall, 55%'],
   ['Delay Feedback', 'increment', '5%'],
 ])('a screen reader adjusts %s', async (label, actionName, expectedText) => {
   await renderFxDrawer();
