@@ -8,15 +8,9 @@
 }
 
 /*
- * A phone switches tabs without redrawing their views. A browser repaints both tabs unless each has
- * a compositor layer and keeps its inherited pointer-events. Only tabs have these inline z-indices.
+ * A covered tab, the only element with this inline z-index, would inherit pointer-events: none.
+ * Changing that property makes a browser repaint the whole tab, which a phone does not.
  */
-[style*='z-index: 0'],
-[style*='z-index: -1'] {
-  contain: strict;
-  will-change: transform;
-}
-
 [style*='z-index: -1'] > [aria-hidden] {
   pointer-events: auto;
 }
