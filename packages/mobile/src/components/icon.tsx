@@ -1,5 +1,5 @@
 import Feather from '@expo/vector-icons/Feather';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Svg, { Rect } from 'react-native-svg';
 
 import { COLORS, type ColorName } from '../theme/tokens';
@@ -13,7 +13,11 @@ interface IconProps {
 }
 
 /** A decorative icon. The control that contains it carries the accessible label. */
-export function Icon({ name, size = 18, color = 'bodyText' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 18,
+  color = 'bodyText',
+}: IconProps): ReactElement {
   // The square means stop. Feather's is an outline, which looks like an empty checkbox.
   if (name === 'square') {
     return (
@@ -23,4 +27,4 @@ export function Icon({ name, size = 18, color = 'bodyText' }: IconProps): ReactE
     );
   }
   return <Feather name={name} size={size} color={COLORS[color]} aria-hidden />;
-}
+});
