@@ -41,12 +41,12 @@ export function createGridPath({ width, height }: LayoutSize): string {
 
 /** Returns a low-pass response with its peak at the cutoff. The outline closes outside the pad. */
 function createFilterPath(position: PadPosition, size: LayoutSize): string {
-  const cutoffX = convertPositionToPoint(position, size).x;
-  const passbandY = 0.68 * size.height;
-  const peakY = passbandY - position.yFraction * (passbandY - PAD_INSET);
+  const cutoffX = Math.round(convertPositionToPoint(position, size).x);
+  const passbandY = Math.round(0.68 * size.height);
+  const peakY = Math.round(passbandY - position.yFraction * (passbandY - PAD_INSET));
   const slopeStartX = cutoffX - FILTER_SLOPE_WIDTH;
   const slopeEndX = cutoffX + FILTER_SLOPE_WIDTH;
-  const peakRadius = FILTER_SLOPE_WIDTH * (0.45 - 0.3 * position.yFraction);
+  const peakRadius = Math.round(FILTER_SLOPE_WIDTH * (0.45 - 0.3 * position.yFraction));
   const bottomY = size.height + PAD_INSET;
   return [
     `M${-FILTER_SLOPE_WIDTH} ${bottomY}V${passbandY}H${slopeStartX}`,
