@@ -59,18 +59,20 @@ export const StepCell = memo(function StepCell({
         cents={cents}
         appearance={getRestingAppearance(cents, isActive)}
       />
-      <Animated.View
-        aria-hidden
-        testID="sounding-step"
-        style={[STYLES.soundingFace, soundingStyle]}
-      >
-        <StepFace
-          stepNumber={stepNumber}
-          step={step}
-          cents={cents}
-          appearance={getSoundingAppearance(cents)}
-        />
-      </Animated.View>
+      {isActive && (
+        <Animated.View
+          aria-hidden
+          testID="sounding-step"
+          style={[STYLES.soundingFace, soundingStyle]}
+        >
+          <StepFace
+            stepNumber={stepNumber}
+            step={step}
+            cents={cents}
+            appearance={getSoundingAppearance(cents)}
+          />
+        </Animated.View>
+      )}
     </Touchable>
   );
 });
