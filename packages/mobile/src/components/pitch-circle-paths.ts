@@ -4,8 +4,6 @@ import { getCirclePoint } from '../theme/circle-point';
 import { getPitchColor } from '../theme/pitch-color';
 
 const MAX_TICK_COUNT = 48;
-/** Each colour is one SVG element. In a larger scale, neighbouring dots share a colour. */
-export const MAX_DOT_COLOR_COUNT = 24;
 
 export interface DotPath {
   color: string;
@@ -34,10 +32,17 @@ export function createPolygonPath({ degrees, periodCents }: ScalePitches, radius
   return `M${points.join('L')}Z`;
 }
 
-/** Returns one path a colour. Round line caps draw each of its very short segments as a dot. */
-export function listDotPaths({ degrees, periodCents }: ScalePitches, radius: number): DotPath[] {
-  const hasExactColors = degrees.length <= MAX_DOT_COLOR_COUNT;
-  const colorStepCents = OCTAVE_CENTS / MAX_DOT_COLOR_COUNT;
+/**
+ * Returns one path a colour; round line caps draw its very short segments as dots. Each path is an
+ * SVG element, so above `maxColorCount` degrees, neighbouring dots share a colour.
+ */
+export function listDotPaths(
+  { degrees, periodCents }: ScalePitches,
+  radius: number,
+  maxColorCount: number,
+): DotPath[] {
+  const hasExactColors = degrees.length <= maxColorCount;
+  const colorStepCents = OCTAVE_CENTS / maxColorCount;
   const pathsByColor = new Map<string, string>();
   for (const { cents } of degrees) {
     const roundedCents = Math.round(cents / colorStepCents) * colorStepCents;

@@ -9,6 +9,8 @@ import { createPolygonPath, createTickPath, listDotPaths } from './pitch-circle-
 
 /** From this size up, the circle has semitone ticks and halos. */
 const MIN_DETAILED_SIZE = 100;
+/** Smaller dots merge into a ring, which needs fewer colours. */
+const MIN_DISTINCT_DOT_DIAMETER = 4;
 const HALO_SCALE = 1.7;
 const LIT_HALO_RADIUS = 14;
 
@@ -29,7 +31,8 @@ export const PitchCircle = memo(function PitchCircle({
   const maxDotRadius = isDetailed ? 6.5 : size * 0.07;
   const radius = size / 2 - (isDetailed ? LIT_HALO_RADIUS : maxDotRadius);
   const dotDiameter = 2 * Math.min(maxDotRadius, Math.max(1, (2.6 * radius) / degrees.length));
-  const dots = listDotPaths(pitches, radius).map(({ color, path }, pathIndex) => (
+  const maxColorCount = dotDiameter < MIN_DISTINCT_DOT_DIAMETER ? 12 : 24;
+  const dots = listDotPaths(pitches, radius, maxColorCount).map(({ color, path }, pathIndex) => (
     <Path key={pathIndex} d={path} stroke={color} />
   ));
   const litDegree = litDegreeIndex === null ? undefined : degrees.at(litDegreeIndex);
