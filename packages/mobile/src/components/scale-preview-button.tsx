@@ -1,12 +1,16 @@
 import type { Scale } from '@kleisma/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePitchContext } from '../hooks/use-pitch-context';
 import { useScalePreview } from '../hooks/use-scale-preview';
 import { IconButton } from './icon-button';
 
-export function ScalePreviewButton({ scale }: { scale: Scale }): ReactElement {
+export const ScalePreviewButton = memo(function ScalePreviewButton({
+  scale,
+}: {
+  scale: Scale;
+}): ReactElement {
   const { t } = useTranslation('library');
   const { isPreviewing, togglePreview } = useScalePreview(usePitchContext(scale));
   return (
@@ -17,4 +21,4 @@ export function ScalePreviewButton({ scale }: { scale: Scale }): ReactElement {
       onPress={togglePreview}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Svg, { Path } from 'react-native-svg';
 
@@ -13,7 +13,7 @@ const PLAY_PATH = 'M6 3.5v11l9-5.5z';
 const STOP_PATH = 'M4 4h10v10H4z';
 
 /** Starts the open pattern, or silences everything while something sounds unattended. */
-export function PlayButton(): ReactElement {
+export const PlayButton = memo(function PlayButton(): ReactElement {
   const { t } = useTranslation();
   const isSounding = usePlayback(isSoundingUnattended);
   const startSequence = usePlayback((state) => state.startSequence);
@@ -36,4 +36,4 @@ export function PlayButton(): ReactElement {
       </Svg>
     </Touchable>
   );
-}
+});

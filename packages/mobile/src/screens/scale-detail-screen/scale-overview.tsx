@@ -2,14 +2,13 @@ import { getPeriodDegree, type PitchContext } from '@kleisma/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ActivateButton } from '../../components/activate-button';
 import { AppText } from '../../components/app-text';
 import { PitchCircle } from '../../components/pitch-circle';
 import { PreviewButton } from '../../components/preview-button';
 import { formatPeriod, formatScaleSummary } from '../../formatting/scale-summary';
 import { useIsTabletScreen } from '../../hooks/use-is-tablet-screen';
 import { usePreviewDegreeIndex } from '../../hooks/use-scale-preview';
-import { useSetting, useUpdateSettings } from '../../hooks/use-studio';
+import { ActivateScaleButton } from './activate-scale-button';
 
 /** A longer name uses the heading size, so that it fits three lines on a small phone. */
 const MAX_TITLE_LENGTH = 30;
@@ -18,9 +17,6 @@ export function ScaleOverview({ context }: { context: PitchContext }): ReactElem
   const { scale } = context;
   const circleSize = useIsTabletScreen() ? 260 : 180;
   const litDegreeIndex = usePreviewDegreeIndex(context);
-  const isActive = useSetting('activeScaleId') === scale.id;
-  const updateSettings = useUpdateSettings();
-
   const periodText = formatPeriod(getPeriodDegree(scale));
 
   return (
@@ -39,12 +35,7 @@ export function ScaleOverview({ context }: { context: PitchContext }): ReactElem
       </AppText>
       <View className="mt-2 flex-row gap-2 self-stretch">
         <PreviewButton context={context} size="large" className="flex-1" />
-        <ActivateButton
-          isActive={isActive}
-          size="large"
-          className="flex-1"
-          onPress={() => updateSettings({ activeScaleId: scale.id })}
-        />
+        <ActivateScaleButton scaleId={scale.id} />
       </View>
     </View>
   );
