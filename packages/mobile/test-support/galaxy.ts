@@ -1,10 +1,18 @@
 import { convertFieldToScreen, INITIAL_CAMERA } from '@kleisma/core';
-import { getIntervalDot } from '@kleisma/core/test-support/galaxy';
+import { buildDraft, getIntervalDot } from '@kleisma/core/test-support/galaxy';
 import { act, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { renderApp } from './render-app';
+import { createTestServices } from './test-services';
+
 /** The size that `emitLayoutEvents` reports. */
 const VIEWPORT = { width: 390, height: 440 };
+
+/** Renders the app on the Galaxy tab, with a root of 200 Hz. */
+export function renderGalaxy(draft = buildDraft({ pitches: [] })) {
+  return renderApp(createTestServices({ draft, settings: { rootHz: 200 } }));
+}
 
 /** Returns the position at 1× of the dot of a ratio such as '3/2'. */
 export function getDotPoint(ratio) {
@@ -28,14 +36,14 @@ export function moveFingers(points) {
   return sendFieldEvent('onTouchesMove', { allTouches: points });
 }
 
-/** On its own, this is how the system cancels a touch. */
-export function finalizeGesture() {
-  return sendFieldEvent('onFinalize', { velocityX: 0, velocityY: 0 });
+/** Cancels the touch without an `onFinalize`, as iOS 26 can. */
+export function cancelFingers() {
+  return sendFieldEvent('onTouchesCancelled');
 }
 
 export async function releaseFingers() {
   await sendFieldEvent('onTouchesUp');
-  await finalizeGesture();
+  await sendFieldEvent('onFinalize', { velocityX: 0, velocityY: 0 });
 }
 
 export async function tapDot(ratio) {

@@ -25,7 +25,8 @@ interface FieldGestureOptions {
 
 /**
  * Returns the gesture that presses dots and moves `camera` on the UI thread. Each change of
- * `camera` records a picture, so one gesture pans and zooms together, at most once a frame.
+ * `camera` records a picture, so one gesture pans and zooms together, at most once a frame. It
+ * activates on any movement; `moveFieldTouch` distinguishes a press, a pan and a pinch.
  */
 export function useFieldGesture(options: FieldGestureOptions): PanGesture {
   const { camera, isPinching, viewport } = options;
@@ -43,6 +44,25 @@ export function useFieldGesture(options: FieldGestureOptions): PanGesture {
     activeTouch.set(result.touch);
     if (touch.kind !== 'press') camera.set(result.camera);
     else if (result.touch.kind === 'pan') scheduleOnRN(cancelPress);
+  }
+
+  /**
+   * Runs on cancellation as well as in `onFinalize`, which iOS 26 omits when it cancels fingers
+   * that have not moved. A second call does nothing.
+   */
+  function endTouch(velocity: Vector): void {
+    'worklet';
+    const touch = activeTouch.get();
+    if (touch === null) return;
+    activeTouch.set(null);
+    isPinching.set(false);
+    if (touch.kind === 'pinch') {
+      animateCamera(camera, settleCamera(camera.get(), viewport), 'move');
+    } else if (touch.kind === 'pan') {
+      animateCamera(camera, flingCamera(camera.get(), velocity, viewport), 'fling');
+    } else {
+      scheduleOnRN(cancelPress);
+    }
   }
 
   return Gesture.Pan()
@@ -68,17 +88,6 @@ export function useFieldGesture(options: FieldGestureOptions): PanGesture {
       applyPendingMove();
       if (activeTouch.get()?.kind === 'press') scheduleOnRN(releasePress);
     })
-    .onFinalize(({ velocityX, velocityY }) => {
-      const kind = activeTouch.get()?.kind;
-      activeTouch.set(null);
-      isPinching.set(false);
-      if (kind === 'pinch') {
-        animateCamera(camera, settleCamera(camera.get(), viewport), 'move');
-      } else if (kind === 'pan') {
-        const velocity = { x: velocityX, y: velocityY };
-        animateCamera(camera, flingCamera(camera.get(), velocity, viewport), 'fling');
-      } else {
-        scheduleOnRN(cancelPress);
-      }
-    });
+    .onTouchesCancelled(() => endTouch({ x: 0, y: 0 }))
+    .onFinalize(({ velocityX, velocityY }) => endTouch({ x: velocityX, y: velocityY }));
 }
