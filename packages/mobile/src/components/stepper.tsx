@@ -14,6 +14,8 @@ interface StepperProps {
   range: NumberRange;
   /** Defaults to `value`. */
   valueText?: string;
+  /** A short name above the value, for a stepper with no room beside it. */
+  caption?: string;
   helpText?: string;
   onChange: (value: number) => void;
 }
@@ -23,6 +25,7 @@ export function Stepper({
   value,
   range,
   valueText = String(value),
+  caption,
   helpText,
   onChange,
 }: StepperProps): ReactElement {
@@ -43,9 +46,16 @@ export function Stepper({
         onPress={() => onChange(value - 1)}
         {...buttonProps}
       />
-      <AppText isTabular weight="medium" className="min-w-[20px] text-center">
-        {valueText}
-      </AppText>
+      <View className="min-w-[20px] items-center">
+        {caption !== undefined && (
+          <AppText size="caption" color="detailText" className="-mb-1">
+            {caption}
+          </AppText>
+        )}
+        <AppText isTabular weight="medium">
+          {valueText}
+        </AppText>
+      </View>
       <IconButton
         icon="plus"
         label={t('actions.increase', { label })}

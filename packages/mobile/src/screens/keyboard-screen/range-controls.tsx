@@ -80,6 +80,7 @@ export function RangeControls(): ReactElement {
         helpText={t('octaveShift.help')}
         value={octaveShift}
         valueText={hasFullLabels ? t('octaveShift.value', { shift }) : shift}
+        caption={hasFullLabels ? undefined : t('octaveShift.caption')}
         range={OCTAVE_SHIFT_RANGE}
         onChange={(value) => updateSettings({ octaveShift: value })}
       />
