@@ -124,11 +124,11 @@ export const SETTINGS_SCENES: Scene[] = [
   {
     name: 'render-failed',
     prepareState: async (page) => {
-      // The Keyboard's first render formats cents with this method.
+      // The Keyboard's first render names its octaves with this function.
       await page.evaluate(
-        `Number.prototype.toFixed = () => { throw new Error('Simulated render failure'); }; null`,
+        `Math.log2 = () => { throw new Error('Simulated render failure'); }; null`,
       );
-      await getControl(page, 'tab', 'Keyboard').dispatchEvent('click');
+      await getControl(page, 'tab', 'Keyboard').tap();
       await getButton(page, 'Try again').waitFor();
     },
   },
