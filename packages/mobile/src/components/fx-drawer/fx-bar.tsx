@@ -12,12 +12,12 @@ import { useDebouncedFxValue } from './use-debounced-fx-value';
 export function FxBar({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation('fx');
   const helpProps = useHelpProps(t('help'));
-  const delayText = formatFxValue('delayMs', useDebouncedFxValue('delayMs'));
+  const delayText = formatFxValue('delayMs', useDebouncedFxValue('delayMs').value);
   const summary = t('summary', {
-    cutoff: formatFxValue('cutoffHz', useDebouncedFxValue('cutoffHz')),
-    room: formatFxValue('reverbSize', useDebouncedFxValue('reverbSize')),
-    mix: formatFxValue('reverbMix', useDebouncedFxValue('reverbMix')),
-    delay: useDebouncedFxValue('delayFeedback') === 0 ? t('noDelay') : delayText,
+    cutoff: formatFxValue('cutoffHz', useDebouncedFxValue('cutoffHz').value),
+    room: formatFxValue('reverbSize', useDebouncedFxValue('reverbSize').value),
+    mix: formatFxValue('reverbMix', useDebouncedFxValue('reverbMix').value),
+    delay: useDebouncedFxValue('delayFeedback').value === 0 ? t('noDelay') : delayText,
   });
 
   return (

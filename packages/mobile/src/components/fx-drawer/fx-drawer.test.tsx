@@ -1,5 +1,5 @@
 import { DEFAULT_FX } from '@kleisma/core';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { renderKeyboard } from '../../../test-support/keyboard';
@@ -62,15 +62,25 @@ test('a pad follows only its newest pointer', async () => {
   expect(getEngineFx(audioEngine).cutoffHz).toBe(1200);
 });
 
-test('a drag renders no view after its first touch', async () => {
+test('a drag renders no view', async () => {
   await renderFxDrawer();
-  await sendPointerEvent('filter-pad', 'down', PAD_CENTER);
 
-  const renderedViews = await listRenderedViews(() =>
-    sendPointerEvent('filter-pad', 'move', { x: 30, y: 30 }),
-  );
+  const renderedViews = await listRenderedViews(async () => {
+    await sendPointerEvent('filter-pad', 'down', PAD_CENTER);
+    await sendPointerEvent('filter-pad', 'move', { x: 30, y: 30 });
+  });
 
   expect(renderedViews).toHaveLength(0);
+});
+
+test('an axis reports its new value after a drag', async () => {
+  await renderFxDrawer();
+
+  await sendPointerEvent('filter-pad', 'down', PAD_CENTER);
+
+  await waitFor(() =>
+    expect(screen.getByLabelText('Filter Cutoff')).toHaveAccessibilityValue({ text: '1.2 kHz' }),
+  );
 });
 
 test('a drag gives one haptic on touch and one at the end of an axis', async () => {
@@ -92,6 +102,17 @@ test.each([
   fireEvent(screen.getByLabelText(label), 'accessibilityAction', { nativeEvent: { actionName } });
 
   expect(screen.getByLabelText(label)).toHaveAccessibilityValue({ text: expectedText });
+});
+
+test('each of several quick screen reader adjustments counts', async () => {
+  await renderFxDrawer();
+  const incrementEvent = { nativeEvent: { actionName: 'increment' } };
+
+  for (let count = 0; count < 4; count += 1) {
+    fireEvent(screen.getByLabelText('Filter Resonance'), 'accessibilityAction', incrementEvent);
+  }
+
+  expect(screen.getByLabelText('Filter Resonance')).toHaveAccessibilityValue({ text: '20%' });
 });
 
 test('Reset restores the defaults', async () => {

@@ -5,7 +5,7 @@ import {
   type FxPadId,
   type FxParameter,
 } from '@kleisma/core';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -25,14 +25,10 @@ interface PadAxisProps {
 }
 
 /** The name of one axis of a pad, which a screen reader adjusts as a slider. */
-export const PadAxis = memo(function PadAxis({
-  padId,
-  parameter,
-  icon,
-}: PadAxisProps): ReactElement {
+export function PadAxis({ padId, parameter, icon }: PadAxisProps): ReactElement {
   const { t } = useTranslation('fx');
   const updateFx = useUpdateFx();
-  const value = useDebouncedFxValue(parameter);
+  const { value, flushValue } = useDebouncedFxValue(parameter);
   const fraction = convertFxValueToFraction(parameter, value);
   const parameterName = t(`parameters.${parameter}`);
   const percent = Math.round(fraction * PERCENT_RANGE.max);
@@ -46,6 +42,7 @@ export const PadAxis = memo(function PadAxis({
     onAdjust: (direction) => {
       const nextFraction = fraction + direction * ADJUSTMENT_FRACTION;
       updateFx({ [parameter]: convertFractionToFxValue(parameter, nextFraction) });
+      flushValue();
     },
   });
 
@@ -57,4 +54,4 @@ export const PadAxis = memo(function PadAxis({
       <Icon name={icon} size={11} color="detailText" />
     </View>
   );
-});
+}

@@ -1,5 +1,5 @@
 import type { FxPadId } from '@kleisma/core';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedProps, type SharedValue } from 'react-native-reanimated';
 import Svg, { G, Path } from 'react-native-svg';
@@ -20,11 +20,7 @@ interface PadDrawingProps {
 }
 
 /** The picture of an effect, on a grid of dots. */
-export const PadDrawing = memo(function PadDrawing({
-  padId,
-  size,
-  display,
-}: PadDrawingProps): ReactElement {
+export function PadDrawing({ padId, size, display }: PadDrawingProps): ReactElement {
   const color = COLORS[`${padId}Effect`];
   const pathProps = useAnimatedProps(() => ({ d: display.get().effectPath }));
   return (
@@ -46,4 +42,4 @@ export const PadDrawing = memo(function PadDrawing({
       </G>
     </Svg>
   );
-});
+}

@@ -2,6 +2,7 @@ import { FX_PAD_AXES, type FxPadId } from '@kleisma/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 
 import type { LayoutSize } from '../../hooks/use-layout-size';
 import { AppText } from '../app-text';
@@ -17,7 +18,7 @@ const MIN_REGULAR_WIDTH = 160;
 interface PadFaceProps {
   padId: FxPadId;
   size: LayoutSize;
-  isDragging: boolean;
+  isDragging: SharedValue<boolean>;
 }
 
 /** A pad's drawing, labels and handle. */

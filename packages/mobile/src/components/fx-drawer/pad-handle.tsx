@@ -8,6 +8,7 @@ import { COLORS } from '../../theme/tokens';
 import type { PadDisplay } from './use-pad-display';
 
 const CROSSHAIR_OPACITY = 0.16;
+const DRAGGING_HALO_OPACITY = 0.4;
 
 /** Returns a white, rounded shape centred on its parent's origin. */
 function createCenteredStyle(width: number, height: number, opacity: number): ViewStyle {
@@ -28,14 +29,14 @@ const STYLES = StyleSheet.create({
   handle: createCenteredStyle(20, 20, 1),
   halo: createCenteredStyle(32, 32, 0.16),
   // Large enough to show around a fingertip.
-  draggingHalo: createCenteredStyle(56, 56, 0.4),
+  draggingHalo: createCenteredStyle(56, 56, 0),
 });
 
 interface PadHandleProps {
   padId: FxPadId;
   size: LayoutSize;
   display: SharedValue<PadDisplay>;
-  isDragging: boolean;
+  isDragging: SharedValue<boolean>;
 }
 
 /** The handle and its crosshair. */
@@ -47,12 +48,16 @@ export function PadHandle({ padId, size, display, isDragging }: PadHandleProps):
   const horizontalLineStyle = useAnimatedStyle(() => ({
     opacity: display.get().hasHorizontalLine ? CROSSHAIR_OPACITY : 0,
   }));
-  const draggingHaloStyle = [STYLES.draggingHalo, { backgroundColor: COLORS[`${padId}Effect`] }];
+  const draggingHaloStyle = useAnimatedStyle(() => ({
+    opacity: isDragging.get() ? DRAGGING_HALO_OPACITY : 0,
+  }));
+  const effectColorStyle = { backgroundColor: COLORS[`${padId}Effect`] };
   return (
     <Animated.View style={[STYLES.origin, positionStyle]}>
       <Animated.View style={[createCenteredStyle(2 * size.width, 1, 0), horizontalLineStyle]} />
       <View style={createCenteredStyle(1, 2 * size.height, CROSSHAIR_OPACITY)} />
-      <View style={isDragging ? draggingHaloStyle : STYLES.halo} />
+      <Animated.View style={[STYLES.draggingHalo, effectColorStyle, draggingHaloStyle]} />
+      <View style={STYLES.halo} />
       <View style={STYLES.handle} />
     </Animated.View>
   );

@@ -1,30 +1,33 @@
 import type { FxParameter } from '@kleisma/core';
 import debounce from 'lodash.debounce';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { useStores } from '../../hooks/app-context';
 
 const DEBOUNCE_MS = 200;
 
-/**
- * Returns the value of `parameter` for text that need not follow a drag. A single change shows at
- * once; a burst of changes shows at its start and at its end.
- */
-export function useDebouncedFxValue(parameter: FxParameter): number {
+interface DebouncedFxValue {
+  value: number;
+  /** Applies a pending change at once. */
+  flushValue: () => void;
+}
+
+/** Returns the value of `parameter` once it has stopped changing, so a drag causes no render. */
+export function useDebouncedFxValue(parameter: FxParameter): DebouncedFxValue {
   const { studioStore } = useStores();
   const [value, setValue] = useState(() => studioStore.getState().settings.fx[parameter]);
+  const scheduleValue = useMemo(() => debounce(setValue, DEBOUNCE_MS), []);
 
   useEffect(() => {
-    const showValue = debounce(setValue, DEBOUNCE_MS, { leading: true });
     const unsubscribe = studioStore.subscribe((data, previousData) => {
       const latestValue = data.settings.fx[parameter];
-      if (latestValue !== previousData.settings.fx[parameter]) showValue(latestValue);
+      if (latestValue !== previousData.settings.fx[parameter]) scheduleValue(latestValue);
     });
     return () => {
       unsubscribe();
-      showValue.cancel();
+      scheduleValue.cancel();
     };
-  }, [parameter, studioStore]);
+  }, [parameter, scheduleValue, studioStore]);
 
-  return value;
+  return { value, flushValue: scheduleValue.flush };
 }

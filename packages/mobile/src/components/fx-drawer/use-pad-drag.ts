@@ -1,6 +1,7 @@
 import { convertFractionToFxValue, FX_PAD_AXES, type FxPadId } from '@kleisma/core';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import type { ManualGesture } from 'react-native-gesture-handler';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import { useHaptic } from '../../hooks/use-haptic';
 import type { LayoutSize } from '../../hooks/use-layout-size';
@@ -15,10 +16,10 @@ import { useUpdateFx } from './use-update-fx';
 export function usePadDrag(
   padId: FxPadId,
   size: LayoutSize | null,
-): { gesture: ManualGesture; isDragging: boolean } {
+): { gesture: ManualGesture; isDragging: SharedValue<boolean> } {
   const updateFx = useUpdateFx();
   const triggerHaptic = useHaptic();
-  const [isDragging, setIsDragging] = useState(false);
+  const isDragging = useSharedValue(false);
   const dragRef = useRef<{ pointerId: number; limitCount: number } | null>(null);
 
   function moveHandle(pointer: Pointer): void {
@@ -39,14 +40,14 @@ export function usePadDrag(
     {
       onPointerDown: (pointer) => {
         moveHandle(pointer);
-        setIsDragging(true);
+        isDragging.set(true);
       },
       onPointerMove: (pointer) => {
         if (pointer.id === dragRef.current?.pointerId) moveHandle(pointer);
       },
       onPointersEnd: () => {
         dragRef.current = null;
-        setIsDragging(false);
+        isDragging.set(false);
       },
     },
     `${padId}-pad`,
