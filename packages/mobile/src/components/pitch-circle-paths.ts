@@ -27,9 +27,11 @@ export function createTickPath(periodCents: number, radius: number): string {
     .join('');
 }
 
-export function createPolygonPath({ degrees, periodCents }: ScalePitches, radius: number): string {
-  const points = degrees.map(({ cents }) => formatCirclePoint(cents / periodCents, radius));
-  return `M${points.join('L')}Z`;
+export function formatPolygonPoints(
+  { degrees, periodCents }: ScalePitches,
+  radius: number,
+): string {
+  return degrees.map(({ cents }) => formatCirclePoint(cents / periodCents, radius)).join(' ');
 }
 
 /**

@@ -1,11 +1,11 @@
 import type { ScalePitches } from '@kleisma/core';
 import { memo, type ReactElement } from 'react';
-import Svg, { Circle, G, Path } from 'react-native-svg';
+import Svg, { Circle, G, Path, Polygon } from 'react-native-svg';
 
 import { getCirclePoint } from '../theme/circle-point';
 import { getPitchColor } from '../theme/pitch-color';
 import { COLORS } from '../theme/tokens';
-import { createPolygonPath, createTickPath, listDotPaths } from './pitch-circle-paths';
+import { createTickPath, formatPolygonPoints, listDotPaths } from './pitch-circle-paths';
 
 /** From this size up, the circle has semitone ticks and halos. */
 const MIN_DETAILED_SIZE = 100;
@@ -56,8 +56,8 @@ export const PitchCircle = memo(function PitchCircle({
     >
       <Circle r={radius} fill={COLORS.panelBackground} stroke={COLORS.track} strokeOpacity={0.7} />
       {isDetailed && <Path d={createTickPath(periodCents, radius)} stroke={COLORS.track} />}
-      <Path
-        d={createPolygonPath(pitches, radius)}
+      <Polygon
+        points={formatPolygonPoints(pitches, radius)}
         fill={COLORS.accent}
         fillOpacity={0.05}
         stroke={COLORS.accent}
