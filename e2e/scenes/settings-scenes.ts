@@ -124,12 +124,18 @@ export const SETTINGS_SCENES: Scene[] = [
   {
     name: 'render-failed',
     prepareState: async (page) => {
-      // The Keyboard's first render names its octaves with this function.
-      await page.evaluate(
-        `Math.log2 = () => { throw new Error('Simulated render failure'); }; null`,
-      );
+      // The Keyboard's first render names its octaves with Math.log2. axe needs it afterwards.
+      const originalLog2 = await page.evaluateHandle(() => Math.log2);
+      await page.evaluate(() => {
+        Math.log2 = () => {
+          throw new Error('Simulated render failure');
+        };
+      });
       await getControl(page, 'tab', 'Keyboard').tap();
       await getButton(page, 'Try again').waitFor();
+      await originalLog2.evaluate((log2) => {
+        Math.log2 = log2;
+      });
     },
   },
 ];
